@@ -1,72 +1,74 @@
 import { localize } from "../../content/localize";
 import type { Faq } from "../../content/types";
-import type { Language } from "../../language";
-import { toHalfWidth } from "../../text/width";
+import { LANGUAGES } from "../../language";
 import type { Work } from "../../work";
 import { normalize } from "../normalize";
 import { contentWords } from "./english";
-import { FIRST_KANA, FIRST_KANJI, LAST_KANJI, MAX_COUNT, pairKey, posting } from "./postings";
-import type { Field } from "./postings";
+import { FIRST_KANA, FIRST_KANJI, LAST_KANJI } from "./letters";
+import { type Lexicon, readLexicon } from "./lexicon";
+import { type Field, MAX_COUNT, pairKey, posting } from "./postings";
+
+export const FIELD_NAMES = ["question", "keywords", "answer"] as const;
+export type FieldName = (typeof FIELD_NAMES)[number];
 
 export interface FaqIndex {
   faqs: Faq[];
-  /** Question, keywords and answer, in that order. */
-  fields: Field[];
+  fields: Record<FieldName, Field>;
+  lexicon: Lexicon;
 }
 
-const FIELD_TEXTS: ((faq: Faq) => string)[] = [
-  (faq) => faq.question,
-  (faq) => faq.keywords?.join("、") ?? "",
-  (faq) => faq.answer,
-];
 /** About a millisecond of work for an interpreter. */
 const CHARACTERS_PER_STEP = 1000;
+/** What visiting a FAQ costs, counted in characters. */
+const FAQ_OVERHEAD = 20;
+/** Long text is cut before a full stop, where no indexed word or pair can straddle the cut. */
+const PASSAGE = /[^]{1,500}[^。.]*/g;
 
+/** Indexes the questions, keywords and answers, in every language that the app shows. */
 export function* buildFaqIndex(faqs: Faq[]): Work<FaqIndex> {
-  const fields: Field[] = [];
-  for (const textOf of FIELD_TEXTS) fields.push(yield* buildField(faqs, textOf));
-  return { faqs, fields };
+  const fields = {
+    question: yield* buildField(faqs, "question"),
+    keywords: yield* buildField(faqs, "keywords"),
+    answer: yield* buildField(faqs, "answer"),
+  };
+  return { faqs, fields, lexicon: yield* readLexicon() };
 }
 
-function* buildField(faqs: Faq[], textOf: (faq: Faq) => string): Work<Field> {
-  const field: Field = {
-    texts: [],
-    lengths: new Float32Array(faqs.length),
-    meanLength: 0,
-    grams: new Map(),
-    stems: new Map(),
-  };
-  let sinceYield = 0;
+function* buildField(faqs: Faq[], name: FieldName): Work<Field> {
+  const field: Field = { texts: [], relativeLengths: [], grams: new Map(), stems: new Map() };
+  const lengths: number[] = [];
   let totalLength = 0;
   let filled = 0;
+  let sinceYield = 0;
   for (const [position, faq] of faqs.entries()) {
-    const languages = Object.keys(faq.translations ?? {}) as Language[];
-    const versions = new Set([faq, ...languages.map((to) => localize(faq, to))].map(textOf));
+    const versions = [faq, ...LANGUAGES.map((language) => localize(faq, language))];
     const normalized: string[] = [];
-    for (const version of versions) {
-      const text = normalize(version);
-      normalized.push(text);
-      addGrams(field, position, text);
-      for (const word of contentWords(toHalfWidth(version))) {
-        count(field.stems, word.stem, position);
-      }
-      sinceYield += text.length + 20;
-      if (sinceYield >= CHARACTERS_PER_STEP) {
+    for (const text of new Set(versions.flatMap((version) => version[name] ?? ""))) {
+      for (const passage of text.match(PASSAGE) ?? [""]) {
+        normalized.push(addPassage(field, position, passage));
+        sinceYield += passage.length + FAQ_OVERHEAD;
+        if (sinceYield < CHARACTERS_PER_STEP) continue;
         sinceYield = 0;
         yield;
       }
+      // No query holds white space once normalised, so none can match across two texts.
+      normalized.push("\n");
     }
-    field.texts.push(normalized.join("\n"));
-    const length = normalized[0]?.length ?? 0;
-    field.lengths[position] = length;
+    field.texts.push(normalized.join(""));
+    const { length } = String(faq[name] ?? "");
+    lengths.push(length);
     totalLength += length;
     if (length > 0) filled++;
   }
-  field.meanLength = totalLength / filled || 1;
+  // A FAQ with the field in a translation only counts as average.
+  field.relativeLengths = lengths.map((length) => (length * filled) / totalLength || 1);
   return field;
 }
 
-function addGrams({ grams }: Field, position: number, text: string): void {
+function addPassage({ grams, stems }: Field, position: number, passage: string): string {
+  const once = posting(position, 1);
+  for (const { stem } of contentWords(passage.normalize("NFKC"))) count(stems, stem, once);
+  const text = normalize(passage);
   let previous = 0;
   for (let at = 0; at < text.length; at++) {
     const code = text.charCodeAt(at);
@@ -74,20 +76,20 @@ function addGrams({ grams }: Field, position: number, text: string): void {
       previous = 0;
       continue;
     }
-    if (code >= FIRST_KANJI) count(grams, code, position);
-    if (previous !== 0) count(grams, pairKey(previous, code), position);
+    if (code >= FIRST_KANJI) count(grams, code, once);
+    if (previous !== 0) count(grams, pairKey(previous, code), once);
     previous = code;
   }
+  return text;
 }
 
-function count<Key>(lists: Map<Key, number[]>, key: Key, position: number): void {
+function count<Key>(lists: Map<Key, number[]>, key: Key, once: number): void {
   const list = lists.get(key);
-  const first = posting(position, 1);
   if (list === undefined) {
-    lists.set(key, [first]);
+    lists.set(key, [once]);
     return;
   }
   const last = list[list.length - 1]!;
-  if (last < first) list.push(first);
+  if (last < once) list.push(once);
   else if ((last & MAX_COUNT) < MAX_COUNT) list[list.length - 1] = last + 1;
 }

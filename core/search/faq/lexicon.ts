@@ -1,13 +1,8 @@
+import type { Work } from "../../work";
 import { normalize } from "../normalize";
 import { stem } from "./english";
+import type { Forms } from "./postings";
 import { SYNONYMS } from "./synonyms";
-
-/** One meaning, and the ways in which a FAQ may write it. */
-export interface Concept {
-  /** Normalised Japanese. */
-  spellings: string[];
-  stems: string[];
-}
 
 /** Wording that makes a sentence a polite question, and says nothing of its subject. */
 const FILLERS = `
@@ -16,7 +11,7 @@ const FILLERS = `
   おしえて しりたい ください ほしい おねがい だいじょうぶ わかり わから わかん よろしい いただけ いただき
   です でしょう ます ません ました ましょう でした ない なく なかった たい たく たら れば けど けれど
   ですが ですか ますか ますが ませんか でしょうか のです んです のか かな かしら から まで より など とか だけ
-  ので のに には では とは にも でも ても について として という って よう ため こと もの とき ところ
+  ので のに には では とは にも でも ても について において による によって として という って よう ため こと もの とき ところ
   する すれば すると した して します しまい しまっ され させ できる できま できな でき ある あり あれば あっ
   いる いま なる なり なっ もらえ もらい もらう もらっ くれ られ れる いい よい いけ
   どう どこ どの どれ どちら どんな どのよう どうやって いつ なに なぜ なん だれ
@@ -24,33 +19,28 @@ const FILLERS = `
 `;
 
 export interface Lexicon {
-  /** A concept, or `null` for a filler. */
-  japanese: Map<string, Concept | null>;
-  english: Map<string, Concept>;
+  /** A word's synonyms, or `null` for a filler. */
+  japanese: Map<string, Forms | null>;
+  english: Map<string, Forms>;
   longestEntry: number;
-}
-
-let lexicon: Lexicon | undefined;
-
-/** Built on first use, to keep it out of the app's start-up. */
-export function getLexicon(): Lexicon {
-  return (lexicon ??= readLexicon());
 }
 
 const wordsOf = (text: string): string[] => text.match(/\S+/g) ?? [];
 const isEnglish = (word: string): boolean => word < "\x7f";
 
-function readLexicon(): Lexicon {
-  const japanese = new Map<string, Concept | null>(wordsOf(FILLERS).map((word) => [word, null]));
-  const english = new Map<string, Concept>();
+export function* readLexicon(): Work<Lexicon> {
+  const japanese = new Map<string, Forms | null>(wordsOf(FILLERS).map((word) => [word, null]));
+  const english = new Map<string, Forms>();
   for (const line of SYNONYMS.trim().split("\n")) {
     const [written = [], readings = []] = line.split("/").map(wordsOf);
-    const concept: Concept = {
+    const synonyms: Forms = {
       spellings: written.filter((word) => !isEnglish(word)).map(normalize),
       stems: [...new Set(written.filter(isEnglish).map(stem))],
+      wordEndsOnly: true,
     };
-    for (const word of [...concept.spellings, ...readings]) japanese.set(word, concept);
-    for (const word of concept.stems) english.set(word, concept);
+    for (const word of [...synonyms.spellings, ...readings]) japanese.set(word, synonyms);
+    for (const word of synonyms.stems) english.set(word, synonyms);
+    yield;
   }
   const longestEntry = Math.max(...[...japanese.keys()].map((word) => word.length));
   return { japanese, english, longestEntry };

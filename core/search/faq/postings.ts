@@ -1,3 +1,5 @@
+import { FIRST_KANA, FIRST_KANJI, hasKanji, LAST_KANJI } from "./letters";
+
 /** The FAQs that hold a term, in order. Each number packs a FAQ's position and a count. */
 export type Postings = readonly number[];
 
@@ -5,17 +7,23 @@ export type Postings = readonly number[];
 export interface Field {
   /** Normalised, by the FAQ's position. */
   texts: string[];
-  lengths: Float32Array;
-  meanLength: number;
+  /** Each FAQ's length over the mean, in the original language. */
+  relativeLengths: number[];
   /** Single kanji by their code, and pairs of Japanese letters by `pairKey`. */
   grams: Map<number, number[]>;
   /** Latin words and numbers. */
   stems: Map<string, number[]>;
 }
 
-export const FIRST_KANA = 0x3041;
-export const FIRST_KANJI = 0x3400;
-export const LAST_KANJI = 0x9fff;
+/** The ways in which a FAQ may write one thing. */
+export interface Forms {
+  /** Normalised text, found anywhere. */
+  spellings: string[];
+  /** Whole English words. */
+  stems: string[];
+  /** A spelling of one kanji must end its word: 油 is then found in 食用油, but 土 not in 土曜. */
+  wordEndsOnly?: boolean;
+}
 
 export const COUNT_BITS = 4;
 /** Ranking gains nothing from counting further. */
@@ -28,40 +36,75 @@ export const pairKey = (first: number, second: number): number => (first << 16) 
 
 const NONE: Postings = [];
 
-/** The FAQs whose field contains `needle`, which is normalised and not empty. */
-export function findText(field: Field, needle: string, limit = Infinity): Postings {
+/** The FAQs whose field has any of the forms. */
+export function findForms(field: Field, { spellings, stems, wordEndsOnly }: Forms): Postings {
+  return [
+    ...spellings.map((text) => findText(field, text, wordEndsOnly && text.length === 1)),
+    ...stems.map((stem) => field.stems.get(stem) ?? NONE),
+  ].reduce(merge, NONE);
+}
+
+export function containsText(field: Field, needle: string): boolean {
   const candidates = rarestGram(field, needle);
-  if (candidates && isOneGram(needle)) return candidates;
+  return candidates
+    ? candidates.some((entry) => field.texts[entry >> COUNT_BITS]!.includes(needle))
+    : field.texts.some((text) => text.includes(needle));
+}
+
+function findText(field: Field, needle: string, mustEndWord = false): Postings {
+  const candidates = rarestGram(field, needle);
+  if (candidates && !mustEndWord && isOneGram(needle)) return candidates;
   const found: number[] = [];
   const total = candidates?.length ?? field.texts.length;
-  for (let at = 0; at < total && found.length < limit; at++) {
-    const position = candidates ? candidates[at]! >> COUNT_BITS : at;
+  for (let candidate = 0; candidate < total; candidate++) {
+    const position = candidates ? candidates[candidate]! >> COUNT_BITS : candidate;
     const text = field.texts[position]!;
     let count = 0;
-    for (let from = text.indexOf(needle); from >= 0 && count < MAX_COUNT; count++) {
-      from = text.indexOf(needle, from + needle.length);
+    for (let at = text.indexOf(needle); at >= 0 && count < MAX_COUNT;) {
+      const end = at + needle.length;
+      if (!mustEndWord || !hasKanji(text.charAt(end))) count++;
+      at = text.indexOf(needle, end);
     }
     if (count > 0) found.push(posting(position, count));
   }
   return found;
 }
 
-export const containsText = (field: Field, needle: string): boolean =>
-  findText(field, needle, 1).length > 0;
+const isLetter = (code: number): boolean => code >= FIRST_KANA && code <= LAST_KANJI;
 
-const isOneGram = (needle: string): boolean => /^[\u3041-\u9fff]{1,2}$/.test(needle);
+const isOneGram = (needle: string): boolean =>
+  needle.length <= 2 && [...needle].every((letter) => isLetter(letter.charCodeAt(0)));
 
+/** The shortest list that holds every FAQ with the needle, if any part of it is indexed. */
 function rarestGram({ grams }: Field, needle: string): Postings | undefined {
   let rarest: Postings | undefined;
   let previous = 0;
   for (let at = 0; at < needle.length; at++) {
     const code = needle.charCodeAt(at);
-    const isLetter = code >= FIRST_KANA && code <= LAST_KANJI;
-    if (isLetter && (previous !== 0 || code >= FIRST_KANJI)) {
-      const list = grams.get(previous === 0 ? code : pairKey(previous, code)) ?? NONE;
+    if (isLetter(code) && (previous !== 0 || code >= FIRST_KANJI)) {
+      const list = grams.get(pairKey(previous, code)) ?? NONE;
       if (!rarest || list.length < rarest.length) rarest = list;
     }
-    previous = isLetter ? code : 0;
+    previous = isLetter(code) ? code : 0;
   }
   return rarest;
+}
+
+function merge(first: Postings, second: Postings): Postings {
+  if (first.length === 0) return second;
+  if (second.length === 0) return first;
+  const merged: number[] = [];
+  let [inFirst, inSecond] = [0, 0];
+  while (inFirst < first.length && inSecond < second.length) {
+    const a = first[inFirst]!;
+    const b = second[inSecond]!;
+    if (a >> COUNT_BITS !== b >> COUNT_BITS) {
+      merged.push(a < b ? first[inFirst++]! : second[inSecond++]!);
+    } else {
+      merged.push(Math.min(a + (b & MAX_COUNT), a | MAX_COUNT));
+      inFirst++;
+      inSecond++;
+    }
+  }
+  return merged.concat(first.slice(inFirst), second.slice(inSecond));
 }

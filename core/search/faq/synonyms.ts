@@ -1,8 +1,8 @@
 /**
  * Everyday words that mean the same to a resident, a group a line (model-written).
  *
- * Words after "/" are readings: they are understood in a query but never looked for in a FAQ,
- * where a short run of kana is usually part of some other word. Verbs are given without their
+ * Words after "/", mostly readings, are understood in a query but never looked for in a FAQ,
+ * where they are too often part of some other word. Verbs are given without their
  * endings, and English words in any one form.
  */
 export const SYNONYMS = `
@@ -10,7 +10,7 @@ export const SYNONYMS = `
 捨て 処分 廃棄 出し方 dispose disposal discard throw rid toss / すてる すてた すてれ すてら すてかた すて方 すてて しょぶん はいき だしかた
 収集 回収 collect pickup pick / しゅうしゅう かいしゅう
 分別 分け方 sort separate / ぶんべつ わけかた
-粗大 大型ごみ 大きなごみ 大きいごみ bulky oversized / そだい おおがた
+粗大ごみ 粗大 大型ごみ 大きなごみ 大きいごみ bulky oversized / そだい おおがた
 可燃 燃える 燃やす 燃やせる burnable combustible / かねん もえる もやす もやせる
 不燃 燃えない 燃やさない 燃やせない nonburnable unburnable incombustible noncombustible / ふねん もえない もやさない もやせない
 生ごみ 残飯 食べ残し 野菜くず scraps leftovers / なまごみ
@@ -21,7 +21,7 @@ export const SYNONYMS = `
 取り残 残され 残って 回収されな 収集されな 収集漏れ 回収漏れ 持っていってもらえな uncollected missed / のこって のこされ
 出し忘れ 出しそびれ 出し遅れ 寝坊 overslept / だしわすれ ねぼう
 袋 bag sack / ふくろ ぶくろ
-指定 designated official / してい
+指定 designated official
 処理券 シール ステッカー sticker label
 電池 バッテリー battery / でんち
 充電 rechargeable / じゅうでん
@@ -33,7 +33,7 @@ export const SYNONYMS = `
 缶 cans tin / かん あきかん
 瓶 びん jar / あきびん
 ガラス glass
-割れ 破片 shattered shard / われた われもの
+割れ 破片 shattered shard / われもの
 包丁 刃物 ナイフ カミソリ knife blade razor / ほうちょう はもの
 注射 針 needle syringe / はり ちゅうしゃき
 プラスチック プラごみ plastic
@@ -57,7 +57,7 @@ export const SYNONYMS = `
 携帯 スマホ スマートフォン smartphone cellphone / けいたい
 自転車 bicycle bike / じてんしゃ ちゃり
 バイク 原付 原動機付 オートバイ 二輪 motorcycle motorbike scooter / げんつき
-自動車 車 car / くるま じどうしゃ
+自動車 car / 車 くるま じどうしゃ
 油 オイル oil / あぶら
 灯油 kerosene / とうゆ
 消火器 extinguisher / しょうかき
@@ -73,8 +73,8 @@ export const SYNONYMS = `
 動物 animal / どうぶつ
 死骸 死体 死がい 遺体 死んだ 死んで carcass dead / しがい しんだ
 害虫 虫 insect pest / むし がいちゅう
-蜂 ハチ bee wasp
-臭 におい 匂い smell odor odour stink / くさい
+蜂 bee wasp / はち
+臭 匂い smell odor odour stink / におい くさい
 汚れ 汚い dirty greasy soiled / よごれ きたない
 洗 すすい すすぐ ゆすい ゆすぐ wash rinse / あらう あらって あらわ
 騒音 うるさ noise noisy / そうおん
@@ -118,7 +118,7 @@ export const SYNONYMS = `
 業者 contractor / ぎょうしゃ
 高齢 年寄 老人 シニア elderly senior / こうれい としより
 障害 障がい 不自由 disability disabled / しょうがい
-子供 子ども こども 児童 child kid
+子供 子ども こども child kid
 赤ちゃん 乳児 乳幼児 baby infant / あかちゃん
 子育て 育児 parenting childcare / こそだて いくじ
 保育園 保育所 nursery daycare / ほいくえん

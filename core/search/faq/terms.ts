@@ -1,147 +1,149 @@
 import { normalize } from "../normalize";
 import type { FaqIndex } from "./buildIndex";
 import { contentWords } from "./english";
-import { type Concept, getLexicon } from "./lexicon";
-import { containsText } from "./postings";
+import { knownPieces } from "./kanaPieces";
+import { takeKnownWords } from "./knownWords";
+import { HIRAGANA, isHiragana, isParticle, KANJI, KATAKANA } from "./letters";
+import type { Forms } from "./postings";
 
-export type TermKind = "kanji" | "kanjiPair" | "inflected" | "word" | "hiragana" | "synonyms";
+/**
+ * - `word`: a whole word, in kana or Latin letters.
+ * - `synonyms`: a word of the lexicon, in any of its forms.
+ * - `piece`: two kanji, or a kanji with its first kana. Overlapping pieces add up to a word.
+ * - `hint`: one kanji of a compound, a number or loose kana. It is never enough by itself.
+ */
+export type TermKind = "word" | "synonyms" | "piece" | "hint";
 
-/** Something to look for. A FAQ has it when it has any of its spellings or stems. */
-export interface Term extends Concept {
+export interface Term extends Forms {
   kind: TermKind;
+  /** Whether a `synonyms` term already stands for the same letters of the query. */
+  isEchoed?: boolean;
 }
 
 export interface Reading {
   terms: Term[];
   /** Whether grammar joins the words, as it does in a question and not in a list of keywords. */
-  isSentence: boolean;
+  hasGrammar: boolean;
 }
 
-const JAPANESE_RUN = /[ぁ-ゖァ-ヺー々㐀-鿿]+/g;
-const SCRIPT_RUN = /([々㐀-鿿]+)|([ァ-ヺ][ァ-ヺー]*)|[ぁ-ゖ][ぁ-ゖー]*/g;
-const HIRAGANA = /[ぁ-ゖ]/;
-const KATAKANA = /[ァ-ヺ]/;
-const PARTICLES = "のをはがにでともやへか";
-const BLANK = " ";
-/** Two kana in a row occur by chance, so a shorter piece of an unknown word proves nothing. */
-const SHORTEST_PIECE = 3;
+const JAPANESE_RUN = new RegExp(`[${KANJI}${HIRAGANA}${KATAKANA}ー]+`, "g");
+const SCRIPT_RUN = new RegExp(
+  `([${KANJI}]+)|([${KATAKANA}][${KATAKANA}ー]+)|[${HIRAGANA}][${HIRAGANA}ー]*`,
+  "g",
+);
+/** After a compound these begin する or a particle, not the word's own ending. */
+const GRAMMAR_AFTER_COMPOUND = "しすさなまっ";
+const AFTER_A_NOUN = /^(?:[はをのがもや]|って|とか|など|$)/;
+const VERB_ENDING = /[たてるう]$/;
+/** Pieces that make up less of a kana word than this match it only by chance. */
+const MIN_KNOWN_SHARE = 0.6;
+const SHORTEST_PREFIX = 3;
 
 /** Splits a query, already in NFKC, into the terms that say what it is about. */
 export function readTerms(index: FaqIndex, query: string): Reading {
+  const readings = [
+    readEnglish(index, query),
+    ...(query.match(JAPANESE_RUN) ?? []).map((run) => readJapanese(index, run)),
+  ];
   const terms = new Map<string, Term>();
-  let isSentence = false;
-  const add = (kind: TermKind, { spellings = [], stems = [] }: Partial<Concept>): void => {
-    terms.set(`${spellings}/${stems}`, { kind, spellings, stems });
-  };
-  const addText = (kind: TermKind, text: string): void => add(kind, { spellings: [text] });
+  for (const term of readings.flatMap((reading) => reading.terms)) {
+    terms.set(`${term.spellings}/${term.stems}`, term);
+  }
+  return { terms: [...terms.values()], hasGrammar: readings.some(({ hasGrammar }) => hasGrammar) };
+}
 
+export const textTerm = (kind: TermKind, text: string): Term => ({
+  kind,
+  spellings: [text],
+  stems: [],
+});
+
+function readEnglish(index: FaqIndex, query: string): Reading {
   const words = contentWords(query);
-  for (const { stem } of words) {
-    add("word", { stems: [stem] });
-    const concept = getLexicon().english.get(stem);
-    if (concept) add("synonyms", concept);
-  }
-  if ((query.match(/[a-z]+|\d+/gi)?.length ?? 0) > words.length) isSentence = true;
+  const terms = words.flatMap(({ stem, end }): Term[] => {
+    const synonyms = index.lexicon.english.get(stem);
+    const kind = /^[^\d]{2}/.test(stem) ? "word" : "hint";
+    if (!synonyms) {
+      const isBeingTyped = kind === "word" && end === query.length;
+      return [{ kind, spellings: [], stems: isBeingTyped ? completeStem(index, stem) : [stem] }];
+    }
+    return [
+      { kind, spellings: [], stems: [stem], isEchoed: true },
+      { kind: "synonyms", ...synonyms },
+    ];
+  });
+  return { terms, hasGrammar: (query.match(/[a-z]+|\d+/gi)?.length ?? 0) > words.length };
+}
 
-  for (const run of query.match(JAPANESE_RUN) ?? []) {
-    const { concepts, kanaWords, rest, hasFiller } = takeKnownWords(run);
-    for (const concept of concepts) add("synonyms", concept);
-    for (const word of kanaWords) addText("word", word);
-    isSentence ||= hasFiller;
-    for (const { 0: text, 1: kanji, 2: katakana, index: start } of rest.matchAll(SCRIPT_RUN)) {
-      if (kanji) {
-        for (let at = 0; at < kanji.length; at++) {
-          addText("kanji", kanji.charAt(at));
-          if (at > 0) addText("kanjiPair", kanji.slice(at - 1, at + 1));
-        }
-        const next = run.charAt(start + kanji.length);
-        if (HIRAGANA.test(next) && !PARTICLES.includes(next)) {
-          addText("inflected", kanji.slice(-1) + next);
-        }
-      } else if (katakana) {
-        for (const piece of knownPieces(index, normalize(katakana))) addText("word", piece);
-      } else {
-        const followsWord = start > 0;
-        const startsWithParticle = followsWord && PARTICLES.includes(text.charAt(0));
-        isSentence ||= startsWithParticle;
-        if (followsWord && !startsWithParticle) continue;
-        const word = text
-          .slice(startsWithParticle ? 1 : 0)
-          .replace(/(..)(?:を.*|[のはがにでともや])$/, "$1");
-        if (word.length >= 2)
-          for (const piece of knownPieces(index, word)) addText("hiragana", piece);
-      }
+/** The stem itself when a FAQ has it, and otherwise the words that it may become. */
+function completeStem(index: FaqIndex, typed: string): string[] {
+  const fields = Object.values(index.fields);
+  if (typed.length < SHORTEST_PREFIX || fields.some(({ stems }) => stems.has(typed)))
+    return [typed];
+  const known = fields.flatMap(({ stems }) => [...stems.keys()]);
+  return [typed, ...new Set(known.filter((stem) => stem.startsWith(typed)))];
+}
+
+function readJapanese(index: FaqIndex, run: string): Reading {
+  const { words, rest, hasFiller } = takeKnownWords(index.lexicon, run);
+  const terms: Term[] = [];
+  let hasGrammar = hasFiller;
+  for (const { 0: text, 1: kanji, 2: katakana, index: start } of rest.matchAll(SCRIPT_RUN)) {
+    const following = run.slice(start + text.length);
+    if (kanji) {
+      terms.push(...kanjiTerms(kanji, following.charAt(0)));
+    } else if (katakana) {
+      terms.push(...katakanaTerms(index, normalize(katakana)));
+    } else {
+      const opensWithParticle = start > 0 && isParticle(text.charAt(0));
+      hasGrammar ||= opensWithParticle;
+      terms.push(...hiraganaTerms(index, text.slice(opensWithParticle ? 1 : 0), following));
     }
   }
-  return { terms: [...terms.values()], isSentence };
-}
-
-/** Finds the lexicon's words, longest first, and blanks the fillers and the kana words. */
-function takeKnownWords(run: string) {
-  const { japanese, longestEntry } = getLexicon();
-  const folded = normalize(run);
-  const concepts: Concept[] = [];
-  const kanaWords: string[] = [];
-  let hasFiller = false;
-  let rest = "";
-  for (let at = 0; at < run.length;) {
-    let length = Math.min(longestEntry, run.length - at);
-    while (
-      length > 0 &&
-      !(
-        japanese.has(folded.slice(at, at + length)) &&
-        standsAlone(run, rest, at, length, japanese.get(folded.slice(at, at + length)))
-      )
-    )
-      length--;
-    const word = folded.slice(at, at + length);
-    const concept = japanese.get(word);
-    length ||= 1;
-    const written = run.slice(at, at + length);
-    const isKana = /^[ぁ-ゖー]+$/.test(written);
-    if (concept) concepts.push(concept);
-    if (concept && isKana && concept.spellings.includes(word)) kanaWords.push(word);
-    hasFiller ||= concept === null;
-    rest += concept === null || (concept && isKana) ? BLANK.repeat(length) : written;
-    at += length;
+  for (const { text, synonyms } of words) {
+    if (synonyms.spellings.includes(text) && isHiragana(text)) terms.push(textTerm("word", text));
   }
-  return { concepts, kanaWords, rest, hasFiller };
-}
-
-function standsAlone(
-  run: string,
-  rest: string,
-  at: number,
-  length: number,
-  concept: Concept | null | undefined,
-): boolean {
-  const written = run.slice(at, at + length);
-  if (!concept) return !KATAKANA.test(written);
-  const before = rest.charAt(at - 1);
-  const after = run.charAt(at + length);
-  if (length === 1) return !/[々㐀-鿿]/.test(before + after);
-  if (length > 2 || /[㐀-鿿]/.test(written) || written === "ごみ" || written === "ゴミ")
-    return true;
-  if (KATAKANA.test(written)) return !/[ァ-ヺー]/.test(before + after);
-  return [before, after].every((side) => !HIRAGANA.test(side) || (PARTICLES + "っ").includes(side));
-}
-
-/** A kana word as the longest pieces that some FAQ has, or whole when those make up too little. */
-function knownPieces(index: FaqIndex, word: string): string[] {
-  const isKnown = (piece: string): boolean =>
-    index.fields.some((field) => containsText(field, piece));
-  const pieces: string[] = [];
-  let covered = 0;
-  for (let start = 0; start + SHORTEST_PIECE <= word.length;) {
-    let end = start + SHORTEST_PIECE - 1;
-    while (end < word.length && isKnown(word.slice(start, end + 1))) end++;
-    if (end - start < SHORTEST_PIECE) {
-      start++;
-      continue;
-    }
-    pieces.push(word.slice(start, end));
-    covered += end - start;
-    start = end;
+  for (const term of terms) {
+    term.isEchoed = words.some(({ text }) => text.includes(term.spellings[0]!));
   }
-  return covered * 2 >= word.length ? pieces : [word];
+  for (const { synonyms } of words) terms.push({ kind: "synonyms", ...synonyms });
+  return { terms, hasGrammar };
+}
+
+function kanjiTerms(kanji: string, next: string): Term[] {
+  const isInflected =
+    isHiragana(next) &&
+    !isParticle(next) &&
+    (kanji.length === 1 || !GRAMMAR_AFTER_COMPOUND.includes(next));
+  const terms = [...kanji].map((one) =>
+    textTerm(kanji.length === 1 && !isInflected ? "piece" : "hint", one),
+  );
+  const word = isInflected ? kanji + next : kanji;
+  for (let at = 2; at <= word.length; at++) terms.push(textTerm("piece", word.slice(at - 2, at)));
+  return terms;
+}
+
+const isMostOf = (pieces: string[], word: string): boolean =>
+  pieces.join("").length >= word.length * MIN_KNOWN_SHARE;
+
+function katakanaTerms(index: FaqIndex, word: string): Term[] {
+  const pieces = knownPieces(index, word);
+  // A word that no FAQ has is kept: it shows how much of the question goes unanswered.
+  return (isMostOf(pieces, word) ? pieces : [word]).map((piece) => textTerm("word", piece));
+}
+
+/** Hiragana is mostly grammar. It counts as a word only where it stands as a noun does. */
+function hiraganaTerms(index: FaqIndex, kana: string, following: string): Term[] {
+  const bare = kana.replace(/(..)[はをのがも]$/, "$1");
+  if (bare.length < 2) return [];
+  const pieces = knownPieces(index, bare);
+  return pieces.map((piece) => {
+    const after = kana.slice(kana.indexOf(piece) + piece.length) + following;
+    const isNoun =
+      AFTER_A_NOUN.test(after) &&
+      !VERB_ENDING.test(piece) &&
+      isMostOf([piece], bare) &&
+      (piece.length > 2 || after !== "");
+    return textTerm(isNoun ? "word" : "hint", piece);
+  });
 }
