@@ -7,6 +7,7 @@ const MAX_LENGTH = 200;
 const MAX_SPELLINGS = 8;
 const LETTER = /[a-zāīūēōâîûêô]/;
 const UNFINISHED = /^([^a-z]+)([bcdfghjkmnprstvwyz]{1,3})$/;
+const DOUBLES = /^[^nmrwy]$/;
 const MACRONS = "āīūēōâîûêô";
 const VOWELS = "aiueo";
 
@@ -22,6 +23,7 @@ const AMBIGUITIES: [RegExp, string[]][] = [
   [/[ūû]/g, ["uu", "u-"]],
   [/ti/g, ["ti", "thi"]],
   [/di/g, ["dhi", "di"]],
+  [/tch/g, ["cch"]],
   [/dzu/g, ["du"]],
   [/wo/g, ["wo", "who"]],
 ];
@@ -50,6 +52,8 @@ export function readRomaji(typed: string): { finished: string[]; unfinished: str
       const [, stem, consonants] = UNFINISHED.exec(open) ?? [];
       if (!stem || !consonants) continue;
       for (const syllable of syllablesFrom(consonants)) unfinished.add(stem + syllable);
+      // One consonant may also be the first of a doubled pair.
+      if (DOUBLES.test(consonants) && !stem.endsWith("っ")) unfinished.add(`${stem}っ`);
     }
   }
   return { finished: [...finished], unfinished: [...unfinished] };
@@ -70,7 +74,5 @@ function keyboardSpellings(text: string): string[] {
 function syllablesFrom(consonants: string): string[] {
   const endings = [...VOWELS, "ya", "yu", "yo", "hi"];
   const syllables = endings.map((ending) => toKana(consonants + ending));
-  // One consonant may be the first of a doubled pair.
-  if (/^[^nmrwy]$/.test(consonants)) syllables.push("っ");
   return syllables.filter((kana) => !LETTER.test(kana) && !kana.startsWith("ん"));
 }

@@ -1,0 +1,165 @@
+import { localize } from "../../content/localize";
+import type { Item } from "../../content/types";
+import type { Language } from "../../language";
+import type { Work } from "../../work";
+import { normalize } from "../normalize";
+import { END, KANJI, soundKey, START, withoutPunctuation, commonSpelling } from "./fold";
+import { addTo, GramIndex } from "./gramIndex";
+import { headWords, katakanaWords, secondNames, titleOf } from "./headWords";
+import { KanjiReadings } from "./kanjiReadings";
+import { addPhrase, isSpaced } from "./phrases";
+import type { DictionaryIndex, Entry, Role, Term } from "./types";
+
+/** An item's name and reading, taken apart. */
+interface Naming {
+  entry: Entry;
+  /** With its katakana and punctuation. */
+  title: string;
+  bareTitle: string;
+  reading: string;
+  /** The reading up to its own brackets. Some cities read the brackets out, unmarked. */
+  bareReading: string;
+  mayReadBrackets: boolean;
+}
+
+/** Indexes the items in every language. It yields after each item of each pass. */
+export function* buildDictionaryIndex(items: Item[]): Work<DictionaryIndex> {
+  const namings: Naming[] = [];
+  const lessons: [string, string][] = [];
+  const knownKatakana = new Set<string>();
+  for (const item of items) {
+    const naming = takeApart(item, namings.length);
+    namings.push(naming);
+    const { title, bareTitle, bareReading, mayReadBrackets } = naming;
+    if (!mayReadBrackets && KANJI.test(bareTitle)) lessons.push([bareTitle, bareReading]);
+    for (const word of katakanaWords(title)) knownKatakana.add(word);
+    yield;
+  }
+
+  const index: DictionaryIndex = {
+    grams: new GramIndex(),
+    heads: new Map(),
+    phrases: { byWord: new Map(), vocabulary: new Map() },
+    readings: yield* KanjiReadings.learn(lessons),
+  };
+  for (const naming of namings) {
+    addNames(index, naming, knownKatakana);
+    yield;
+  }
+  // Aliases come last, to be read with everything that the names have taught.
+  for (const { entry } of namings) {
+    for (const alias of entry.item.aliases) {
+      addAlias(index, entry, alias);
+      yield;
+    }
+    addTranslations(index, entry);
+    yield;
+  }
+  return index;
+}
+
+function takeApart(item: Item, order: number): Naming {
+  const name = normalize(item.name);
+  const reading = normalize(item.reading);
+  const title = titleOf(item.name);
+  const bareTitle = withoutPunctuation(normalize(title));
+  const titleReading = titleOf(reading);
+  return {
+    entry: { item, order, name, terms: [] },
+    title,
+    bareTitle,
+    reading,
+    bareReading: withoutPunctuation(titleReading),
+    mayReadBrackets: titleReading === reading && bareTitle !== withoutPunctuation(name),
+  };
+}
+
+function makeTerm(entry: Entry, role: Role, text: string, written = text, alias?: string): Term {
+  const bare = withoutPunctuation(text);
+  return { entry, role, text, bare, key: START + soundKey(bare) + END, written, alias };
+}
+
+function addTerm(index: DictionaryIndex, term: Term): void {
+  const { entry, role, text } = term;
+  if (!text) return;
+  entry.terms.push(term);
+
+  if (role === "title" || role === "part" || role === "head" || role === "compound") {
+    addTo(index.heads, term.key, term);
+  }
+  if (role === "head" || role === "compound") return;
+  index.grams.add(term);
+  const common = commonSpelling(text);
+  if (common !== text) addTerm(index, makeTerm(entry, "variant", common, term.written, term.alias));
+}
+
+function addNames(index: DictionaryIndex, naming: Naming, knownKatakana: Set<string>): void {
+  const { entry, title, bareTitle, reading } = naming;
+  const add = (role: Role, text: string, written = text): void => {
+    const isNew = !entry.terms.some((term) => term.text === text);
+    if (isNew) addTerm(index, makeTerm(entry, role, text, written));
+  };
+  add("name", entry.name);
+  add("reading", reading, entry.name);
+
+  const sounds = readTitle(index.readings, naming);
+  const addWord = (role: Role, start: number, end: number): void => {
+    const written = bareTitle.slice(start, end);
+    const kana = sounds.slice(start, end).join("");
+    add(role, written);
+    // Too many last kanji sound alike for their reading to mean the thing: 缶, 管, 冠.
+    if (role !== "compound" || written.length > 1) add(role, kana, written);
+  };
+  addWord("title", 0, bareTitle.length);
+  if (!naming.mayReadBrackets) add("title", naming.bareReading, bareTitle);
+  for (const { role, start, end } of headWords(title, knownKatakana)) addWord(role, start, end);
+  for (const name of secondNames(entry.name)) add("compound", name);
+  if (isSpaced(entry.item.name)) {
+    addPhrase(index.phrases, makeTerm(entry, "name", entry.name), entry.item.name);
+  }
+}
+
+/** The kana of each character of the title: the city's own where they fit, else a guess. */
+function readTitle(readings: KanjiReadings, naming: Naming): string[] {
+  const { entry, bareTitle, bareReading, mayReadBrackets } = naming;
+  if (!KANJI.test(bareTitle) && bareReading.startsWith(bareTitle)) return bareTitle.split("");
+  let best = readings.align(bareTitle, bareReading);
+  if (mayReadBrackets) {
+    const bareName = withoutPunctuation(entry.name);
+    const whole = bareName.startsWith(bareTitle) ? readings.align(bareName, bareReading) : null;
+    if (whole && (!best || whole.logLikelihood > best.logLikelihood)) best = whole;
+    if (best)
+      readings.note(bareName, best.sounds.slice(0, best === whole ? undefined : bareTitle.length));
+  }
+  return best?.sounds ?? readings.guess(bareTitle);
+}
+
+function addAlias(index: DictionaryIndex, entry: Entry, alias: string): void {
+  const text = normalize(alias);
+  const term = makeTerm(entry, "alias", text, text, alias);
+  addTerm(index, term);
+  if (!KANJI.test(text)) {
+    if (isSpaced(alias)) addPhrase(index.phrases, term, alias);
+    return;
+  }
+  const kana = index.readings.guess(term.bare).join("");
+  if (!KANJI.test(kana) && !entry.terms.some((other) => other.text === kana)) {
+    addTerm(index, makeTerm(entry, "variant", kana, text, alias));
+  }
+}
+
+function addTranslations(index: DictionaryIndex, entry: Entry): void {
+  const { item } = entry;
+  const add = (written: string, alias?: string): void => {
+    const text = normalize(written);
+    const term = makeTerm(entry, "translation", text, text, alias);
+    if (isSpaced(written)) addPhrase(index.phrases, term, written);
+    else addTerm(index, term);
+  };
+  // Languages that the interface lacks are searched as well.
+  for (const language of Object.keys(item.translations ?? {})) {
+    const { name, aliases } = localize(item, language as Language);
+    if (name !== item.name) add(name);
+    if (aliases !== item.aliases) for (const alias of aliases) add(alias, alias);
+  }
+}

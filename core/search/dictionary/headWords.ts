@@ -1,0 +1,96 @@
+import { normalize } from "../normalize";
+import { isKanji, withoutPunctuation } from "./fold";
+
+/** A stretch of a title, by offsets into it once its punctuation is gone. */
+export interface HeadWord {
+  role: "part" | "head" | "compound";
+  start: number;
+  end: number;
+}
+
+const BRACKETS = /[([【〔〈《<][^([【〔〈《<]*?(?:[)\]】〕〉》>]|$)|※.*/g;
+const LIST_SEPARATOR = /[・、,/]/;
+const KATAKANA_WORD = /[ァ-ヴー]{2,}/g;
+/** What ends a qualifier: 飲料用の, 子供用, 酒の入っていた, 電池式. */
+const QUALIFIER_END = /(?:[のた]|用|式|製|型|入り|付き|つき|済み|使い捨て)$/;
+/** After these, a name still means the thing itself: 電池類, 洗剤等. */
+const AND_SO_ON = /(?:類|等|など|一式|本体)$/;
+/** A bracket that describes the thing, where others give a second name for it. */
+const DESCRIPTION = /(?:[製用式型外上下満超可]|もの|あり|なし|など|[たるいむく])$|\d|[・、,]/;
+const MIN_SECOND_NAME = 4;
+const NEVER_FIRST = /^[ぁぃぅぇぉっゃゅょんァィゥェォッャュョンー々]/;
+
+/** A name without its brackets, in one width but with its katakana, which show where words end. */
+export function titleOf(name: string): string {
+  const oneWidth = name.normalize("NFKC").replace(/\s+/g, "");
+  // Twice, for brackets inside brackets.
+  return oneWidth.replace(BRACKETS, "").replace(BRACKETS, "") || oneWidth;
+}
+
+/** The ガスコンロ of ガステーブル(ガスコンロ), normalised. */
+export function secondNames(normalizedName: string): string[] {
+  return (normalizedName.match(BRACKETS) ?? [])
+    .map((bracket) => bracket.slice(1, -1))
+    .filter((text) => text.length >= MIN_SECOND_NAME && !DESCRIPTION.test(text));
+}
+
+export function katakanaWords(title: string): string[] {
+  return title.match(KATAKANA_WORD) ?? [];
+}
+
+/** The words in a title that name the thing itself. Japanese puts them last. */
+export function headWords(title: string, knownKatakana: Set<string>): HeadWord[] {
+  const parts = title.split(LIST_SEPARATOR).map(withoutPunctuation);
+  const heads: HeadWord[] = [];
+  let offset = 0;
+  parts.forEach((whole, position) => {
+    const part = whole.replace(AND_SO_ON, "") || whole;
+    const end = offset + part.length;
+    // In バター・チーズの箱, butter is only a qualifier.
+    const isQualifier = !part.includes("の") && parts.slice(position + 1).some(hasQualifier);
+    if (!isQualifier) {
+      if (parts.length > 1 || part !== whole) heads.push({ role: "part", start: offset, end });
+      for (let at = 1; at < part.length; at++) {
+        const role = roleOfEnding(part.slice(0, at), part.slice(at), knownKatakana);
+        if (role) heads.push({ role, start: offset + at, end });
+      }
+    }
+    offset += normalize(whole).length;
+  });
+  return heads;
+}
+
+function hasQualifier(part: string): boolean {
+  return /[^ぁ-ゖ]の./.test(part);
+}
+
+function roleOfEnding(before: string, ending: string, knownKatakana: Set<string>) {
+  if (NEVER_FIRST.test(ending)) return null;
+  const from = scriptOf(before.charAt(before.length - 1));
+  const to = scriptOf(ending.charAt(0));
+  if (ending.length < 2 && to !== "kanji") return null;
+  if (QUALIFIER_END.test(before) && !ending.startsWith("の")) {
+    // Between hiragana, の and た are mostly inside a word: たけのこ, こたつ.
+    const followsWord = scriptOf(before.charAt(before.length - 2)) !== "hiragana";
+    const isWordEnd = /[のた]$/.test(before) ? before.length > 1 : true;
+    if (isWordEnd && (from === "kanji" || to !== "hiragana" || followsWord)) return "head";
+  }
+  if (to === "hiragana") {
+    // After a kanji, short hiragana only inflect it.
+    const isWord = from === "katakana" || (from === "kanji" && /^[ぁ-ゖ]{2,}$/.test(ending));
+    return isWord && !ending.startsWith("の") ? "compound" : null;
+  }
+  if (from !== to || to === "kanji") return "compound";
+  const firstWord = /[ァ-ヴー]+$/.exec(before)?.[0] ?? "";
+  const isKnownPair = knownKatakana.has(firstWord) && knownKatakana.has(ending);
+  const endsInLongWord = ending.length >= 4 && firstWord.length >= 2 && knownKatakana.has(ending);
+  const startsWithLongWord =
+    firstWord.length >= 3 && ending.length >= 3 && knownKatakana.has(firstWord);
+  return isKnownPair || endsInLongWord || startsWithLongWord ? "compound" : null;
+}
+
+function scriptOf(character: string): "kanji" | "hiragana" | "katakana" | "other" {
+  if (isKanji(character)) return "kanji";
+  if (character >= "ぁ" && character <= "ゖ") return "hiragana";
+  return character >= "ァ" && character <= "ー" ? "katakana" : "other";
+}

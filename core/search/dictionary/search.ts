@@ -1,0 +1,97 @@
+import type { Item } from "../../content/types";
+import { normalize } from "../normalize";
+import { readRomaji } from "../romaji";
+import { Findings, type Match, TIER } from "./findings";
+import { JAPANESE, commonSpelling } from "./fold";
+import { sameWords, soundAlikes } from "./lookup";
+import { matchLiteral } from "./matchLiteral";
+import { guessPhrases, matchPhrases } from "./matchPhrases";
+import { matchRelated } from "./matchRelated";
+import { matchPartOfWord, matchWholeWord } from "./matchSpelling";
+import { matchTypo } from "./matchTypo";
+import { matchWords } from "./matchWords";
+import { subjectsOf } from "./question";
+import { SYNONYMS } from "./synonyms";
+import type { DictionaryHit, DictionaryIndex, DictionaryResults } from "./types";
+
+/** Only this much of a pasted text is searched loosely. */
+const MAX_LOOSE_LENGTH = 160;
+const MAX_SIMILAR = 10;
+/** One slip in a word this long is so surely a slip that nothing else is guessed. */
+const SURE_TYPO_LENGTH = 5;
+/** With this many results, guesses would only be noise. */
+const ENOUGH_RESULTS = 10;
+
+/** The items for a query in screen order: results, then guesses. */
+export function searchDictionary(
+  index: DictionaryIndex,
+  query: string,
+  { wasteTypeId }: { wasteTypeId?: string } = {},
+): DictionaryResults {
+  const typed = normalize(query);
+  const found = new Findings();
+  if (typed) {
+    matchLiteral(index, found, typed);
+    matchLoosely(index, found, query.trim().slice(0, MAX_LOOSE_LENGTH));
+  }
+
+  const results: DictionaryHit[] = [];
+  const similar: DictionaryHit[] = [];
+  for (const match of found.sorted()) {
+    if (wasteTypeId !== undefined && !goesIn(match.term.entry.item, wasteTypeId)) continue;
+    if (match.tier < TIER.typo) results.push(toHit(index, match));
+    else if (similar.length < MAX_SIMILAR) similar.push(toHit(index, match));
+  }
+  return { results, similar };
+}
+
+function matchLoosely(index: DictionaryIndex, found: Findings, query: string): void {
+  const isLatin = !JAPANESE.test(normalize(query));
+  const subject = chooseSubject(index, query);
+  const text = subject.replaceAll(" ", "");
+  const { finished, unfinished } = readRomaji(text);
+  const inKana = finished.map((kana) => chooseSubject(index, kana));
+  const spellings = new Set([text, ...inKana].flatMap((word) => [word, commonSpelling(word)]));
+
+  if (isLatin) matchPhrases(index.phrases, found, query);
+  for (const spelling of spellings) {
+    matchWholeWord(index, found, spelling, "spelling", TIER.sameWord);
+    matchPartOfWord(index, found, spelling, false);
+  }
+  for (const spelling of unfinished) {
+    matchWholeWord(index, found, spelling, "spelling", TIER.completedWord);
+    matchPartOfWord(index, found, spelling, spelling.length < 4);
+  }
+  for (const spelling of [...spellings, ...index.readings.spell(text).slice(0, 1)]) {
+    for (const synonym of SYNONYMS.get(spelling) ?? []) {
+      matchWholeWord(index, found, synonym, "synonym", TIER.synonym);
+    }
+  }
+  if (!found.hasThing || subject !== text) matchWords(index, found, subject);
+  if (found.hasThing || found.size >= ENOUGH_RESULTS) return;
+
+  if (isLatin) guessPhrases(index.phrases, found, query);
+  // A word that is still being typed is guessed from what it has so far.
+  const word =
+    inKana[0] ?? (unfinished.length > 0 && !isLatin ? text.replace(/[a-z]+$/, "") : text);
+  const isTypo = matchTypo(index, found, word);
+  if (!isTypo || word.length < SURE_TYPO_LENGTH) matchRelated(index, found, word);
+}
+
+/** Drops as little of a question as leaves something that the city lists, or else all of it. */
+function chooseSubject(index: DictionaryIndex, query: string): string {
+  const subjects = subjectsOf(query);
+  const isListed = (subject: string): boolean =>
+    soundAlikes(index, subject).length > 0 || sameWords(index, subject).length > 0;
+  return subjects.slice(0, -1).find(isListed) ?? subjects[subjects.length - 1] ?? "";
+}
+
+function goesIn(item: Item, wasteTypeId: string): boolean {
+  return (
+    item.wasteTypeId === wasteTypeId || (item.otherWasteTypeIds?.includes(wasteTypeId) ?? false)
+  );
+}
+
+function toHit({ readings }: DictionaryIndex, { term, rank, needles }: Match): DictionaryHit {
+  return { item: term.entry.item, rank, matchedAlias: term.alias, needles, readings };
+}
