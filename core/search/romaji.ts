@@ -5,6 +5,8 @@ import { normalize } from "./normalize";
 /** No name is longer, and the spellings of a longer text would only cost time. */
 const MAX_LENGTH = 200;
 const MAX_SPELLINGS = 8;
+/** Up to this length, kani is taken for かに alone, and not for かんい too. */
+const SHORT_WORD = 4;
 const LETTER = /[a-zāīūēōâîûêô]/;
 const UNFINISHED = /^([^a-z]+)([bcdfghjkmnprstvwyz]{1,3})$/;
 const DOUBLES = /^[^nmrwy]$/;
@@ -66,9 +68,18 @@ function keyboardSpellings(text: string): string[] {
     const all = spellings.flatMap((letters) => choices.map((to) => letters.replace(pattern, to)));
     spellings = [...new Set(all)].slice(0, MAX_SPELLINGS);
   }
-  return spellings.map((letters) =>
-    letters.replace(/[āīēâîê]/g, (long) => `${VOWELS[MACRONS.indexOf(long) % VOWELS.length]}-`),
-  );
+  // Most people leave the apostrophe out of totan'ita.
+  const [likeliest = text] = spellings;
+  for (const { index } of likeliest.length > SHORT_WORD
+    ? likeliest.matchAll(/[aiueo]n(?=[aiueo])/g)
+    : []) {
+    spellings.push(`${likeliest.slice(0, index + 2)}'${likeliest.slice(index + 2)}`);
+  }
+  return spellings
+    .slice(0, MAX_SPELLINGS)
+    .map((letters) =>
+      letters.replace(/[āīēâîê]/g, (long) => `${VOWELS[MACRONS.indexOf(long) % VOWELS.length]}-`),
+    );
 }
 
 function syllablesFrom(consonants: string): string[] {

@@ -5,7 +5,7 @@ import type { Work } from "../../work";
 import { normalize } from "../normalize";
 import { END, KANJI, soundKey, START, withoutPunctuation, commonSpelling } from "./fold";
 import { addTo, GramIndex } from "./gramIndex";
-import { headWords, katakanaWords, secondNames, titleOf } from "./headWords";
+import { headWords, katakanaWords, keepsItsMeaning, secondNames, titleOf } from "./headWords";
 import { KanjiReadings } from "./kanjiReadings";
 import { addPhrase, isSpaced } from "./phrases";
 import type { DictionaryIndex, Entry, Role, Term } from "./types";
@@ -26,24 +26,25 @@ interface Naming {
 export function* buildDictionaryIndex(items: Item[]): Work<DictionaryIndex> {
   const namings: Naming[] = [];
   const lessons: [string, string][] = [];
-  const knownKatakana = new Set<string>();
+  const loanwords = new Set<string>();
   for (const item of items) {
     const naming = takeApart(item, namings.length);
     namings.push(naming);
     const { title, bareTitle, bareReading, mayReadBrackets } = naming;
     if (!mayReadBrackets && KANJI.test(bareTitle)) lessons.push([bareTitle, bareReading]);
-    for (const word of katakanaWords(title)) knownKatakana.add(word);
+    for (const word of katakanaWords(title)) loanwords.add(normalize(word));
     yield;
   }
 
   const index: DictionaryIndex = {
     grams: new GramIndex(),
     heads: new Map(),
+    loanwords,
     phrases: { byWord: new Map(), vocabulary: new Map() },
     readings: yield* KanjiReadings.learn(lessons),
   };
   for (const naming of namings) {
-    addNames(index, naming, knownKatakana);
+    addNames(index, naming);
     yield;
   }
   // Aliases come last, to be read with everything that the names have taught.
@@ -76,7 +77,7 @@ function takeApart(item: Item, order: number): Naming {
 
 function makeTerm(entry: Entry, role: Role, text: string, written = text, alias?: string): Term {
   const bare = withoutPunctuation(text);
-  return { entry, role, text, bare, key: START + soundKey(bare) + END, written, alias };
+  return { entry, role, text, bare, key: START + soundKey(bare) + END, written, alias, tally: 0 };
 }
 
 function addTerm(index: DictionaryIndex, term: Term): void {
@@ -93,7 +94,7 @@ function addTerm(index: DictionaryIndex, term: Term): void {
   if (common !== text) addTerm(index, makeTerm(entry, "variant", common, term.written, term.alias));
 }
 
-function addNames(index: DictionaryIndex, naming: Naming, knownKatakana: Set<string>): void {
+function addNames(index: DictionaryIndex, naming: Naming): void {
   const { entry, title, bareTitle, reading } = naming;
   const add = (role: Role, text: string, written = text): void => {
     const isNew = !entry.terms.some((term) => term.text === text);
@@ -106,13 +107,13 @@ function addNames(index: DictionaryIndex, naming: Naming, knownKatakana: Set<str
   const addWord = (role: Role, start: number, end: number): void => {
     const written = bareTitle.slice(start, end);
     const kana = sounds.slice(start, end).join("");
+    if (role === "compound" && !keepsItsMeaning(written, kana)) return;
     add(role, written);
-    // Too many last kanji sound alike for their reading to mean the thing: 缶, 管, 冠.
-    if (role !== "compound" || written.length > 1) add(role, kana, written);
+    add(role, kana, written);
   };
   addWord("title", 0, bareTitle.length);
   if (!naming.mayReadBrackets) add("title", naming.bareReading, bareTitle);
-  for (const { role, start, end } of headWords(title, knownKatakana)) addWord(role, start, end);
+  for (const { role, start, end } of headWords(title, index.loanwords)) addWord(role, start, end);
   for (const name of secondNames(entry.name)) add("compound", name);
   if (isSpaced(entry.item.name)) {
     addPhrase(index.phrases, makeTerm(entry, "name", entry.name), entry.item.name);

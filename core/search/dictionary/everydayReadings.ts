@@ -11,11 +11,11 @@ const WORDS = `
   布巾:ふきん 葉書:はがき 団扇:うちわ 梯子:はしご 硝子:がらす 珈琲:こーひー
   醤油:しょうゆ 味噌:みそ 林檎:りんご 蜜柑:みかん 楊枝:ようじ 金槌:かなづち
   草履:ぞうり 下駄:げた 浴衣:ゆかた 如雨露:じょうろ 束子:たわし 懐炉:かいろ
-  焜炉:こんろ 煉瓦:れんが 段:だん
+  焜炉:こんろ 煉瓦:れんが
+  電池:でんち 電球:でんきゅう 新聞:しんぶん 雑誌:ざっし 包丁:ほうちょう 時計:とけい
+  毛布:もうふ 自転車:じてんしゃ 蛍光灯:けいこうとう 牛乳:ぎゅうにゅう 段:だん 服:ふく
 `;
 
-export const EVERYDAY_READINGS: Readonly<Record<string, string>> = Object.fromEntries(
-  WORDS.trim()
-    .split(/\s+/)
-    .map((word) => word.split(":")),
+export const EVERYDAY_READINGS: ReadonlyMap<string, string> = new Map(
+  Array.from(WORDS.matchAll(/(\S+):(\S+)/g), ([, kanji = "", kana = ""]) => [kanji, kana]),
 );

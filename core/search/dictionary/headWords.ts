@@ -1,4 +1,6 @@
+import { plainKana } from "../kana";
 import { normalize } from "../normalize";
+import { EVERYDAY_READINGS } from "./everydayReadings";
 import { isKanji, withoutPunctuation } from "./fold";
 
 /** A stretch of a title, by offsets into it once its punctuation is gone. */
@@ -18,6 +20,9 @@ const AND_SO_ON = /(?:類|等|など|一式|本体)$/;
 /** A bracket that describes the thing, where others give a second name for it. */
 const DESCRIPTION = /(?:[製用式型外上下満超可]|もの|あり|なし|など|[たるいむく])$|\d|[・、,]/;
 const MIN_SECOND_NAME = 4;
+/** A known word this long is not inside a longer one by chance. */
+const SURE_FIRST_WORD = 3;
+const SURE_LAST_WORD = 4;
 const NEVER_FIRST = /^[ぁぃぅぇぉっゃゅょんァィゥェォッャュョンー々]/;
 
 /** A name without its brackets, in one width but with its katakana, which show where words end. */
@@ -39,7 +44,7 @@ export function katakanaWords(title: string): string[] {
 }
 
 /** The words in a title that name the thing itself. Japanese puts them last. */
-export function headWords(title: string, knownKatakana: Set<string>): HeadWord[] {
+export function headWords(title: string, loanwords: Set<string>): HeadWord[] {
   const parts = title.split(LIST_SEPARATOR).map(withoutPunctuation);
   const heads: HeadWord[] = [];
   let offset = 0;
@@ -51,7 +56,7 @@ export function headWords(title: string, knownKatakana: Set<string>): HeadWord[]
     if (!isQualifier) {
       if (parts.length > 1 || part !== whole) heads.push({ role: "part", start: offset, end });
       for (let at = 1; at < part.length; at++) {
-        const role = roleOfEnding(part.slice(0, at), part.slice(at), knownKatakana);
+        const role = roleOfEnding(part.slice(0, at), part.slice(at), loanwords);
         if (role) heads.push({ role, start: offset + at, end });
       }
     }
@@ -60,11 +65,21 @@ export function headWords(title: string, knownKatakana: Set<string>): HeadWord[]
   return heads;
 }
 
+/** Whether the end of a compound is still the thing: 雨傘 is a かさ, but 灯油 is no あぶら. */
+export function keepsItsMeaning(written: string, kana: string): boolean {
+  const alone = EVERYDAY_READINGS.get(written);
+  return alone ? plainKana(alone) === plainKana(kana) : written.length > 1;
+}
+
 function hasQualifier(part: string): boolean {
   return /[^ぁ-ゖ]の./.test(part);
 }
 
-function roleOfEnding(before: string, ending: string, knownKatakana: Set<string>) {
+function roleOfEnding(
+  before: string,
+  ending: string,
+  loanwords: Set<string>,
+): HeadWord["role"] | null {
   if (NEVER_FIRST.test(ending)) return null;
   const from = scriptOf(before.charAt(before.length - 1));
   const to = scriptOf(ending.charAt(0));
@@ -81,12 +96,14 @@ function roleOfEnding(before: string, ending: string, knownKatakana: Set<string>
     return isWord && !ending.startsWith("の") ? "compound" : null;
   }
   if (from !== to || to === "kanji") return "compound";
-  const firstWord = /[ァ-ヴー]+$/.exec(before)?.[0] ?? "";
-  const isKnownPair = knownKatakana.has(firstWord) && knownKatakana.has(ending);
-  const endsInLongWord = ending.length >= 4 && firstWord.length >= 2 && knownKatakana.has(ending);
-  const startsWithLongWord =
-    firstWord.length >= 3 && ending.length >= 3 && knownKatakana.has(firstWord);
-  return isKnownPair || endsInLongWord || startsWithLongWord ? "compound" : null;
+  // Inside a run of katakana, only a word known from other names shows a boundary.
+  const first = normalize(/[ァ-ヴー]+$/.exec(before)?.[0] ?? "");
+  const startsWithWord = loanwords.has(first);
+  const endsInWord = loanwords.has(normalize(ending));
+  const isBoundary =
+    (startsWithWord && (endsInWord || first.length >= SURE_FIRST_WORD)) ||
+    (endsInWord && first.length > 1 && ending.length >= SURE_LAST_WORD);
+  return isBoundary ? "compound" : null;
 }
 
 function scriptOf(character: string): "kanji" | "hiragana" | "katakana" | "other" {

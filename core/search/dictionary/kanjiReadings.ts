@@ -9,7 +9,7 @@ const PRIOR_BY_LENGTH = [0, 0.02, 0.05, 0.01, 0.001];
 /** A first pass shares readings out by length alone; each later one by what the last found. */
 const LEARNING_PASSES = 2;
 const MAX_SPELLINGS = 8;
-const EVERYDAY_WORD = new RegExp(Object.keys(EVERYDAY_READINGS).join("|"), "g");
+const EVERYDAY_WORD = new RegExp([...EVERYDAY_READINGS.keys()].join("|"), "g");
 
 /** How a city reads its kanji, learnt from its own names and readings. */
 export class KanjiReadings {
@@ -25,7 +25,7 @@ export class KanjiReadings {
     let known = new KanjiReadings();
     for (let pass = 0; pass < LEARNING_PASSES; pass++) {
       const next = new KanjiReadings();
-      for (const [text, reading] of [...Object.entries(EVERYDAY_READINGS), ...pairs]) {
+      for (const [text, reading] of [...EVERYDAY_READINGS, ...pairs]) {
         const alignment = known.align(text, reading);
         if (alignment) next.note(text, alignment.sounds);
         yield;
@@ -73,7 +73,7 @@ export class KanjiReadings {
   /** Ways to write a text wholly in kana, likeliest first. */
   spell(text: string): string[] {
     if (!KANJI.test(text)) return [];
-    const everyday = text.replace(EVERYDAY_WORD, (word) => EVERYDAY_READINGS[word] ?? word);
+    const everyday = text.replace(EVERYDAY_WORD, (word) => EVERYDAY_READINGS.get(word) ?? word);
     const likeliest = this.guess(everyday);
     const spellings = new Set([likeliest.join(""), this.guess(text).join("")]);
     likeliest.forEach((_, at) => {

@@ -1,32 +1,36 @@
-import { plainKana } from "../kana";
 import { type Findings, TIER } from "./findings";
-import { isKanji, JAPANESE, soundKey, withoutPunctuation } from "./fold";
+import { ALL_KANA, isKanji, JAPANESE, soundKey, withoutPunctuation } from "./fold";
 import { materialFit, materialsIn } from "./materials";
-import { overlap, type Probe, type StandIn, weigh } from "./overlap";
+import { makeProbe, overlap, type Probe, type StandIn } from "./overlap";
 import { STAND_INS } from "./synonyms";
 import type { DictionaryIndex, Term } from "./types";
 
-export const P = { cand: 60, min: 0.3, mat: 0.06, alias: 0.03, note: 0.1, damp: 4, maxPost: 0.05 };
+const SHORTLIST_SIZE = 60;
+/** Keeps the shortest terms from filling the shortlist. */
+const LENGTH_DAMPING = 4;
+const MIN_SCORE = 0.3;
+/** Kana are shared by chance more often than kanji. */
+const MIN_KANA_SCORE = 0.45;
+const MATERIAL_BONUS = 0.06;
+const ALIAS_PENALTY = 0.03;
 const MAX_QUERY_LENGTH = 30;
 const MAX_STAND_IN_LENGTH = 8;
+/** A run of kanji, with the kana that may inflect it. */
+const KANJI_WORD = /([々㐀-鿿]+)[ぁ-ゖ]?/g;
 
 /** Items that share words with a text the city never listed: 応接用ソファ is a ソファー. */
 export function matchRelated(index: DictionaryIndex, found: Findings, subject: string): void {
   const text = withoutPunctuation(subject).slice(0, MAX_QUERY_LENGTH);
   if (!JAPANESE.test(text)) return;
-  const probe: Probe = {
-    text,
-    plain: plainKana(text),
-    weights: weigh(index, text),
-    standIns: standInsFor(index, text),
-  };
+  const probe = makeProbe(index, text, standInsFor(index, text));
+  const minScore = ALL_KANA.test(text) ? MIN_KANA_SCORE : MIN_SCORE;
   const [material] = materialsIn(text);
   for (const term of shortlist(index, probe)) {
-    const { score: shared, needles } = overlap(index, probe, term);
-    if (shared < P.min) continue;
-    let score = shared - (term.alias === undefined ? 0 : P.alias);
-    if (material !== undefined) score += P.mat * materialFit(term.entry, material);
-    found.add(term, "related", TIER.related, -score, needles);
+    const { score, needles } = overlap(index, probe, term);
+    if (score < minScore) continue;
+    const fit = material === undefined ? 0 : materialFit(term.entry, material);
+    const penalty = term.alias === undefined ? 0 : ALIAS_PENALTY;
+    found.add(term, "related", TIER.related, penalty - score - fit * MATERIAL_BONUS, needles);
   }
 }
 
@@ -40,8 +44,8 @@ function standInsFor(index: DictionaryIndex, text: string): StandIn[] {
       }
     }
   }
-  for (const { 0: run, index: start } of text.matchAll(/[々㐀-鿿]+[ぁ-ゖ]?/g)) {
-    for (const word of new Set([run, run.replace(/[ぁ-ゖ]$/, "")])) {
+  for (const { 0: inflected, 1: stem = "", index: start } of text.matchAll(KANJI_WORD)) {
+    for (const word of new Set([inflected, stem])) {
       const [kana = ""] = index.readings.spell(word);
       if (kana.length > 1)
         standIns.push({ start, end: start + word.length, text: kana, isReading: true });
@@ -51,28 +55,21 @@ function standInsFor(index: DictionaryIndex, text: string): StandIn[] {
 }
 
 /** The terms that share the most, and the rarest, kanji and pairs of sounds with the text. */
-function shortlist({ grams }: DictionaryIndex, probe: Probe): Term[] {
-  const pieces = new Set<string>();
-  for (const text of [probe.text, ...probe.standIns.map((standIn) => standIn.text)]) {
-    const key = soundKey(text);
-    for (let at = 0; at < key.length; at++) {
-      if (isKanji(key.charAt(at))) pieces.add(key.charAt(at));
-      if (at > 0) pieces.add(key.slice(at - 1, at + 1));
-    }
+function shortlist({ grams }: DictionaryIndex, { text, standIns }: Probe): Term[] {
+  const weights = new Map<string, number>();
+  const key = soundKey(text);
+  for (let at = 0; at < key.length; at++) {
+    const pieces = [
+      isKanji(key.charAt(at)) ? key.charAt(at) : "",
+      at > 0 ? key.slice(at - 1, at + 1) : "",
+    ];
+    for (const piece of pieces) if (piece) weights.set(piece, grams.rarity(piece));
   }
-  const shared = new Map<Term, number>();
-  for (const piece of pieces) {
-    const weight = grams.rarity(piece);
-    for (const term of grams.candidates(piece)) {
-      if (term.role !== "variant")
-        shared.set(term, (shared.get(term) ?? 0) + weight / (term.key.length + P.damp));
-    }
+  for (const standIn of standIns) {
+    const piece = soundKey(standIn.text);
+    // One look-up stands for the whole word, and is worth what its pairs would be.
+    if (piece.length > 1 || isKanji(piece))
+      weights.set(piece, grams.rarity(piece) * Math.max(1, standIn.end - standIn.start - 1));
   }
-  const scores = Float64Array.from(shared.values()).sort();
-  const least = scores[scores.length - P.cand] ?? 0;
-  const terms: Term[] = [];
-  shared.forEach((score, term) => {
-    if (score >= least) terms.push(term);
-  });
-  return terms;
+  return grams.best(weights, SHORTLIST_SIZE, LENGTH_DAMPING);
 }

@@ -1,13 +1,15 @@
 import { spellingDistance } from "./distance";
 import { type Findings, TIER } from "./findings";
-import { innerKey, soundKey, START, withoutPunctuation } from "./fold";
+import { ALL_KANA, innerKey, soundKey, START, withoutPunctuation } from "./fold";
 import { sameWords, soundAlikes, wholeWordCost } from "./lookup";
 import { partialCost } from "./matchLiteral";
 import type { DictionaryIndex, DictionaryRank, Term } from "./types";
 
 /** Makes the smallest difference in spelling outweigh any difference in role. */
 const DISTANCE_COST = 40;
+/** Fewer kana than these match only at the start of a word. */
 const MIN_SUBSTRING = 2;
+const MIN_COMPLETED_SUBSTRING = 4;
 /** Shorter keys are shared by unrelated words: パン and 半. */
 const MIN_LOOSE_PREFIX = 4;
 const MIN_LOOSE_SUBSTRING = 5;
@@ -44,14 +46,15 @@ export function matchPartOfWord(
   index: DictionaryIndex,
   found: Findings,
   text: string,
-  onlyPrefix: boolean,
+  { isRomaji = false, isCompleted = false },
 ): void {
   const bare = withoutPunctuation(text);
   const key = soundKey(bare);
   if (!key) return;
   const prefixKey = START + key;
   const needles = [bare];
-  const isPrefixOnly = onlyPrefix || (bare.length < MIN_SUBSTRING && !/[^ぁ-ゖ]/.test(bare));
+  const isPrefixOnly =
+    ALL_KANA.test(bare) && bare.length < (isCompleted ? MIN_COMPLETED_SUBSTRING : MIN_SUBSTRING);
   for (const term of index.grams.candidates(isPrefixOnly ? prefixKey : innerKey(key))) {
     const at = term.bare.indexOf(bare);
     // A guessed reading is too unsure to match in the middle.
@@ -62,7 +65,7 @@ export function matchPartOfWord(
     if (!isPrefix && !isInside) continue;
     const rank = term.role === "translation" ? "translation" : "spelling";
     const cost = partialCost(term) + (at < 0 ? LOOSE_COST : 0);
-    if (at < 0 && !withoutVowels(term.bare).includes(withoutVowels(bare))) {
+    if (at < 0 && !(isRomaji && withoutVowels(term.bare).includes(withoutVowels(bare)))) {
       found.add(term, "related", TIER.soundsAlike, cost, needles);
       continue;
     }

@@ -1,22 +1,31 @@
 import { plainKana } from "../kana";
-import { isKanji, soundKey } from "./fold";
+import { isKanji, KANJI } from "./fold";
 import type { DictionaryIndex, Term } from "./types";
 
-export const O = {
-  kana: 0.5,
-  base: 0.3,
-  syn: 0.7,
-  read: 0.8,
-  q: 0.5,
-  head: 0.15,
-  whole: 0.1,
-  two: 0.4,
-  voice: 0.8,
-  late: 0.3,
-  particle: 0.1,
-  one: 0.8,
-  start: 0.03,
+/** How much a character says about what the thing is. A kanji adds its rarity. */
+const WEIGHT = { kanji: 0.3, kana: 0.5, longVowel: 0.25, particle: 0.1, towardsEnd: 0.3 };
+/** How far a shared stretch counts. */
+const CREDIT = {
+  word: 1,
+  /** Kana that are no known word, and may be shared by chance. */
+  fragment: 0.85,
+  twoKana: 0.5,
+  /** Multiplies the others. */
+  otherVoicing: 0.75,
+  reading: 0.8,
+  synonym: 0.7,
 };
+/** Japanese ends a compound with the thing itself, so a shared end counts most. */
+const BONUS = { sameEnd: 0.2, sameStart: 0.03, wholeName: 0.1 };
+/** Accounting for the query matters more than accounting for the name. */
+const QUERY_EXPONENT = 0.65;
+/** What a thing is for says less than what it is: 応接用 in 応接用ソファ. */
+const PURPOSE_WEIGHT = 0.5;
+const WHOLE_SHARE = 0.9;
+/** Kana from this length on are a word, whether or not it is a known one. */
+const SURE_WORD_LENGTH = 5;
+const PARTICLES = "の用製";
+const NEVER_FIRST = "ーんっゃゅょぁぃぇぉ";
 
 /** A word that may take the place of a stretch of the query. */
 export interface StandIn {
@@ -26,6 +35,7 @@ export interface StandIn {
   isReading: boolean;
 }
 
+/** A query, prepared for comparing with many terms. */
 export interface Probe {
   text: string;
   plain: string;
@@ -33,86 +43,126 @@ export interface Probe {
   standIns: StandIn[];
 }
 
-/** How much each character says about what the thing is. */
-export function weigh({ grams }: DictionaryIndex, text: string): number[] {
-  return text.split("").map((character, at) => {
-    if (character === "の" || character === "用" || character === "製") return O.particle;
-    const position = 1 + (O.late * at) / text.length;
-    if (isKanji(character)) return position * (O.base + grams.rarity(character));
-    return position * O.kana * (character === "ー" ? 0.5 : 1);
-  });
+/** A stretch of the query that is also at `at` in a term. */
+interface Shared {
+  start: number;
+  end: number;
+  at: number;
+  length: number;
+  credit: number;
 }
 
+export function makeProbe(index: DictionaryIndex, text: string, standIns: StandIn[]): Probe {
+  const purposeEnd = text.slice(0, -2).lastIndexOf("用");
+  const weights = weigh(index, text).map((weight, at) =>
+    at < purposeEnd ? weight * PURPOSE_WEIGHT : weight,
+  );
+  return { text, plain: plainKana(text), weights, standIns };
+}
+
+/** How alike a query and a term are, from 0 to a little over 1, and the words that they share. */
 export function overlap(
   index: DictionaryIndex,
   probe: Probe,
   term: Term,
 ): { score: number; needles: string[] } {
-  const { text, plain, weights } = probe;
-  const other = plainKana(term.bare);
-  const mine: number[] = new Array<number>(text.length).fill(0);
-  const theirs: number[] = new Array<number>(other.length).fill(0);
-  const needles: string[] = [];
-  let headCredit = 0;
-  let startCredit = 0;
-  const credit = (start: number, end: number, at: number, length: number, share: number): void => {
-    for (let i = start; i < end; i++) mine[i] = Math.max(mine[i] ?? 0, share);
-    for (let i = at; i < at + length; i++) theirs[i] = Math.max(theirs[i] ?? 0, share);
-    if (isEnd(text, end) && isEnd(other, at + length)) headCredit = Math.max(headCredit, share);
-    if (start === 0 && at === 0) startCredit = share;
-    needles.push(term.bare.slice(at, at + length));
+  const { text } = probe;
+  const { bare } = term;
+  const shared = sharedStretches(index, probe, term);
+  shared.push(...sharedStandIns(probe, term, shared));
+  if (!shared.some(({ credit }) => credit > CREDIT.twoKana)) return { score: 0, needles: [] };
+
+  const ofQuery = new Array<number>(text.length).fill(0);
+  const ofTerm = new Array<number>(bare.length).fill(0);
+  let bonus = 0;
+  // From the least credit up, so that each character keeps its most.
+  for (const { start, end, at, length, credit } of shared.sort((a, b) => a.credit - b.credit)) {
+    ofQuery.fill(credit, start, end);
+    ofTerm.fill(credit, at, isEnd(bare, at + length) ? bare.length : at + length);
+    if (isEnd(text, end) && isEnd(bare, at + length))
+      bonus = Math.max(bonus, credit * BONUS.sameEnd);
+    if (start === 0 && at === 0) bonus = Math.max(bonus, credit * BONUS.sameStart);
+  }
+  const queryShare = weightedMean(ofQuery, probe.weights);
+  const termShare = weightedMean(ofTerm, weigh(index, bare));
+  if (termShare > WHOLE_SHARE) bonus += BONUS.wholeName;
+  return {
+    score: queryShare ** QUERY_EXPONENT * termShare ** (1 - QUERY_EXPONENT) * (1 + bonus),
+    needles: shared.map(({ at, length }) => bare.slice(at, at + length)),
   };
-  for (let start = 0; start < text.length;) {
+}
+
+function sharedStretches(
+  { loanwords }: DictionaryIndex,
+  { text, plain }: Probe,
+  term: Term,
+): Shared[] {
+  const other = plainKana(term.bare);
+  const shared: Shared[] = [];
+  for (let start = 0; start < text.length; start++) {
+    if (NEVER_FIRST.includes(text.charAt(start))) continue;
     let end = start;
     while (end < text.length && other.includes(plain.slice(start, end + 1))) end++;
-    const piece = plain.slice(start, end);
-    const hasKanji = piece.split("").some(isKanji);
-    if (!hasKanji && (piece.length < 2 || "ーんっゃゅょぁぃぇぉ".includes(text.charAt(start)))) {
-      start++;
-      continue;
-    }
-    const at = other.lastIndexOf(piece);
-    let share = hasKanji
-      ? piece.length > 1 || piece === other
-        ? 1
-        : O.one
-      : piece.length > 2 || piece === other
-        ? 1
-        : O.two;
-    if (!term.bare.includes(text.slice(start, end)))
-      share *= piece.length > 3 ? O.voice : O.voice * O.voice;
-    credit(start, end, at, piece.length, share);
-    start = end;
+    const length = end - start;
+    if (length === 0 || (length === 1 && !isKanji(text.charAt(start)))) continue;
+    const at = other.lastIndexOf(plain.slice(start, end));
+    const theirs = term.bare.slice(at, at + length);
+    // Two kana are the whole reading of too many kanji: カメラ has no 甕 in it.
+    const isWholeTerm = length === other.length && (length > 2 || term.written === term.text);
+    const isWord =
+      isWholeTerm ||
+      length >= SURE_WORD_LENGTH ||
+      KANJI.test(theirs) ||
+      (length > 2 && loanwords.has(theirs));
+    const credit = isWord ? CREDIT.word : length > 2 ? CREDIT.fragment : CREDIT.twoKana;
+    const voicing = theirs === text.slice(start, end) ? 1 : CREDIT.otherVoicing;
+    shared.push({ start, end, at, length, credit: credit * voicing });
+    start = end - 1;
   }
-  for (const standIn of probe.standIns) {
-    const at = term.bare.lastIndexOf(standIn.text);
-    if (at < 0 || (term.written !== term.text && standIn.text.length < 4)) continue;
-    if (
-      (mine[standIn.start] === 1 && mine[standIn.end - 1] === 1) ||
-      (theirs[at] === 1 && theirs[at + standIn.text.length - 1] === 1)
-    )
-      continue;
-    credit(standIn.start, standIn.end, at, standIn.text.length, standIn.isReading ? O.read : O.syn);
+  return shared;
+}
+
+/** The stand-ins that the term has where it does not share the query's own words. */
+function sharedStandIns(
+  { standIns }: Probe,
+  { bare, text, written }: Term,
+  own: Shared[],
+): Shared[] {
+  const shared: Shared[] = [];
+  for (const { start, end, text: word, isReading } of standIns) {
+    const at = bare.lastIndexOf(word);
+    const { length } = word;
+    if (at < 0 || (written !== text && length < SURE_WORD_LENGTH)) continue;
+    const isTaken = own.some(
+      (other) =>
+        (other.start <= start && other.end >= end) ||
+        (other.at <= at && other.at + other.length >= at + length),
+    );
+    if (!isTaken)
+      shared.push({ start, end, at, length, credit: isReading ? CREDIT.reading : CREDIT.synonym });
   }
-  const ofQuery = shareOf(weights, mine);
-  const ofTerm = shareOf(weigh(index, term.bare), theirs);
-  const score =
-    ofQuery ** O.q *
-    ofTerm ** (1 - O.q) *
-    (1 + O.head * headCredit + O.start * startCredit + (ofTerm > 0.9 ? O.whole : 0));
-  return { score, needles };
+  return shared;
+}
+
+function weigh({ grams }: DictionaryIndex, text: string): number[] {
+  return text.split("").map((character, at) => {
+    if (PARTICLES.includes(character)) return WEIGHT.particle;
+    const kana = character === "ー" ? WEIGHT.longVowel : WEIGHT.kana;
+    const weight = isKanji(character) ? WEIGHT.kanji + grams.rarity(character) : kana;
+    return weight * (1 + (WEIGHT.towardsEnd * at) / text.length);
+  });
 }
 
 function isEnd(text: string, at: number): boolean {
   return at === text.length || (at === text.length - 1 && text[at] === "ー");
 }
 
-function shareOf(weights: number[], credits: number[]): number {
+function weightedMean(values: number[], weights: number[]): number {
   let total = 0;
-  let earned = 0;
+  let sum = 0;
   weights.forEach((weight, at) => {
     total += weight;
-    earned += weight * (credits[at] ?? 0);
+    sum += weight * (values[at] ?? 0);
   });
-  return earned / total;
+  return sum / total;
 }

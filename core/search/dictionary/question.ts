@@ -10,11 +10,14 @@ const BIN = anyOf(
 );
 const DISPOSAL = anyOf(
   "(?:捨て|すて|棄て|出し|だし)(?:方|かた|たい|ても|て(?=い|よ|良|大))",
-  "(?:捨て|すて|棄て)(?:る|れ|られ|ま|ちゃ|たら|よう)|捨て$|(?:出|だ)(?:せ[るまばな]|します|したら)|出す|だす",
+  "(?<!使い)[捨棄]て(?:[るれま]|られ|ちゃ|たら|よう|$)|出(?:す|せ[るまばな]|します|したら)",
+  // In kana alone, these also occur inside names.
+  "すて(?:る|られ|れ[るばま]|ます)|だ(?:す(?:$|に[はお]|の|とき)|せ(?:る|ます|ば))",
   "処分|しょぶん|廃棄|分別|ぶんべつ|処理|回収|収集|引き?取|ごみ(?:出し|の日|に|です)|りさいくる",
 );
 const HOW_OR_WHEN = anyOf(
   "どう(?:やって|すれば|したら|する|します|なる)|どのように|どう(?=捨|すて|処|出|だ|分)",
+  "(?:何|なん)の日|(?:不[要用]に|(?:い|要)らなく)な[っり]|(?:壊|こわ)れ(?:た|まし)",
   "どこ(?:に|へ|で)|いつ(?=$|です|出|だ|捨|すて|回|収)|(?:何|なん)(?:曜日|ようび)|について",
 );
 /** The words that may follow, up to the end. Anything else means that it was part of a name. */
@@ -27,7 +30,7 @@ const QUESTION_FIRST = new RegExp(`^${anyOf(BIN, DISPOSAL, HOW_OR_WHEN, "ごみ"
 const PARTICLE = /(?:って|とかは?|などは?|なら|[のはをがも])?[、,?!。]*$/;
 /** Says only why the thing is going. */
 const CONDITION =
-  /^(?:すみません、?|この|使わな(?:い|くなった)|(?:い|要)らな(?:い|くなった)|不[要用](?:な|になった)|古(?:い|くなった)|ふるい|(?:壊|こわ)れた|使い(?:終わ|おわ|切)った|使用済み?の?|使った)(?=.)/;
+  /^(?:すみません、?|この|使わな(?:い|くなった)|(?:い|要)らな(?:い|くなった)|不[要用](?:な|になった)|古(?:い|くなった)|ふるい|(?:壊|こわ)れた|使い(?:終わ|おわ|切)った|使用済み?|使った|使い捨て)(?=.)/;
 
 /**
  * What a query may be asking about, normalised and with its spaces, from the reading that drops
@@ -43,7 +46,9 @@ export function subjectsOf(query: string): string[] {
   const asked = questionAt < 0 ? words.join(" ") : firstCharacters(words, questionAt + 1);
   const isQuestion = questionAt >= 0 || words.length < all.length || /[?]$/.test(joined);
   const subject = (isQuestion && asked.replace(PARTICLE, "").trim()) || asked;
-  return [...new Set([all.join(" "), asked, subject, subject.replace(CONDITION, "").trim()])];
+  const thing = subject.replace(CONDITION, "").trim();
+  const plainThing = thing === subject ? thing : thing.replace(/^の(?=[^ー])/, "");
+  return [...new Set([all.join(" "), asked, subject, thing, plainThing])];
 }
 
 function firstCharacters(words: string[], count: number): string {

@@ -18,7 +18,7 @@ import type { DictionaryHit, DictionaryIndex, DictionaryResults } from "./types"
 const MAX_LOOSE_LENGTH = 160;
 const MAX_SIMILAR = 10;
 /** One slip in a word this long is so surely a slip that nothing else is guessed. */
-const SURE_TYPO_LENGTH = 5;
+const SURE_TYPO_LENGTH = 7;
 /** With this many results, guesses would only be noise. */
 const ENOUGH_RESULTS = 10;
 
@@ -54,13 +54,15 @@ function matchLoosely(index: DictionaryIndex, found: Findings, query: string): v
   const spellings = new Set([text, ...inKana].flatMap((word) => [word, commonSpelling(word)]));
 
   if (isLatin) matchPhrases(index.phrases, found, query);
+  const isEnglish = isLatin && found.hasThing;
   for (const spelling of spellings) {
     matchWholeWord(index, found, spelling, "spelling", TIER.sameWord);
-    matchPartOfWord(index, found, spelling, false);
+    matchPartOfWord(index, found, spelling, { isRomaji: isLatin });
   }
-  for (const spelling of unfinished) {
+  // A whole English word is not also unfinished romaji: "book" is no ほうき.
+  for (const spelling of isEnglish ? [] : unfinished) {
     matchWholeWord(index, found, spelling, "spelling", TIER.completedWord);
-    matchPartOfWord(index, found, spelling, spelling.length < 4);
+    matchPartOfWord(index, found, spelling, { isRomaji: isLatin, isCompleted: true });
   }
   for (const spelling of [...spellings, ...index.readings.spell(text).slice(0, 1)]) {
     for (const synonym of SYNONYMS.get(spelling) ?? []) {
@@ -81,8 +83,9 @@ function matchLoosely(index: DictionaryIndex, found: Findings, query: string): v
 /** Drops as little of a question as leaves something that the city lists, or else all of it. */
 function chooseSubject(index: DictionaryIndex, query: string): string {
   const subjects = subjectsOf(query);
-  const isListed = (subject: string): boolean =>
-    soundAlikes(index, subject).length > 0 || sameWords(index, subject).length > 0;
+  const isListed = (subject: string, dropped: number): boolean =>
+    sameWords(index, subject).length > 0 ||
+    (dropped === 0 && soundAlikes(index, subject).length > 0);
   return subjects.slice(0, -1).find(isListed) ?? subjects[subjects.length - 1] ?? "";
 }
 

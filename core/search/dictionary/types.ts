@@ -61,6 +61,8 @@ export interface Term {
   /** The normalised words that `text` is the reading of, or else `text` again. */
   written: string;
   alias: string | undefined;
+  /** Belongs to the gram index. */
+  tally: number;
 }
 
 export interface Entry {
@@ -95,6 +97,8 @@ export interface DictionaryIndex {
   grams: GramIndex<Term>;
   /** Titles, parts, heads and compounds, by their whole key. */
   heads: Map<string, Term[]>;
+  /** Each run of katakana in a name, normalised. They show where the words in a compound end. */
+  loanwords: Set<string>;
   phrases: PhraseIndex;
   readings: KanjiReadings;
 }

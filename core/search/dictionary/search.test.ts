@@ -1,0 +1,172 @@
+import fc from "fast-check";
+import { toKatakana, toRomaji } from "wanakana";
+
+import { makeItem } from "../../../test-support/packages";
+import { describeWithRealData, readRealData } from "../../../test-support/realData";
+import { finish } from "../../work";
+import { normalize } from "../normalize";
+import { buildDictionaryIndex, highlightRanges, searchDictionary } from ".";
+
+const item = (name, reading, en = "", fields = {}) =>
+  makeItem(name, name, { reading, translations: { en: { name: en } }, ...fields });
+const build = (items) => finish(buildDictionaryIndex(items));
+const hitsIn = (index, query, options?) => {
+  const { results, similar } = searchDictionary(index, query, options);
+  return [...results, ...similar];
+};
+
+const index = build([
+  item("傘立て", "かさたて", "Umbrella stand", { otherWasteTypeIds: ["metal"] }),
+  item("傘", "かさ", "Umbrella", { aliases: ["パラソル"], wasteTypeId: "metal" }),
+  item("ペットボトルカバー", "ぺっとぼとるかばー", "PET bottle cover"),
+  item("飲料用のペットボトル", "いんりょうようのぺっとぼとる", "PET bottle (drinks)"),
+  item("電池ケース", "でんちけーす", "Battery case"),
+  item("乾電池", "かんでんち", "Dry cell battery"),
+  item("鍋敷き", "なべしき"),
+  item("なべ(鉄製)", "なべてつせい"),
+  item("水筒(金属製以外)", "すいとう"),
+  item("水筒(金属製)", "すいとうきんぞくせい"),
+  item("ソファー", "そふぁー", "Sofa"),
+  item("応接テーブル", "おうせつてーぶる"),
+  item("扇風機", "せんぷうき"),
+  item("灯油", "とうゆ"),
+  item("油(食用)", "あぶら"),
+  item("マスク", "ますく"),
+  item("マイクスタンド", "まいくすたんど"),
+  item("携帯電話", "けいたいでんわ"),
+]);
+
+test.each([
+  ...["かさ", "カサ", "ｶｻ", "傘"].map((query) => [query, "傘", "exact"]),
+  ["ペットボトル", "飲料用のペットボトル", "exact"],
+  ["電池", "乾電池", "exact"],
+  ["でんち", "乾電池", "exact"],
+  ["鍋", "なべ(鉄製)", "exact"],
+  ["油", "油(食用)", "exact"],
+  ["senpuuki", "扇風機", "spelling"],
+  ["sempuki", "扇風機", "spelling"],
+  ["せんぷうｋ", "扇風機", "spelling"],
+  ["へつとほとる", "飲料用のペットボトル", "spelling"],
+  ["傘の捨て方", "傘", "spelling"],
+  ["古い扇風機は何ゴミですか？", "扇風機", "spelling"],
+  ["使い捨てマスク", "マスク", "spelling"],
+  ["kasa no sutekata", "傘", "spelling"],
+  ["how do I throw away batteries", "乾電池", "translation"],
+  ["PET bottles", "飲料用のペットボトル", "translation"],
+  ["金属 水筒", "水筒(金属製)", "words"],
+  ["水筒 プラスチック", "水筒(金属製以外)", "words"],
+  ["ステンレスの水筒", "水筒(金属製)", "words"],
+  ["スマホ", "携帯電話", "synonym"],
+  ["couch", "ソファー", "synonym"],
+  ["せんうぷき", "扇風機", "typo"],
+  ["umbrela", "傘", "typo"],
+  ["応接用ソファ", "ソファー", "related"],
+])("%s finds %s first, as %s", (query, name, rank) => {
+  expect(hitsIn(index, query)[0]).toMatchObject({ item: { name }, rank });
+});
+
+test.each(["", "  ", "qxzjkw", "ぬへもゆろ", "ん".repeat(10_000)])(
+  "finds nothing (%#)",
+  (query) => {
+    expect(hitsIn(index, query)).toEqual([]);
+  },
+);
+
+test("keeps guesses apart from results", () => {
+  expect(searchDictionary(index, "せんうぷき").results).toEqual([]);
+  expect(searchDictionary(index, "senpuki").similar).toEqual([]);
+});
+
+test("names the alias that matched, as the city wrote it", () => {
+  expect(hitsIn(index, "ぱらそる")[0].matchedAlias).toBe("パラソル");
+  expect(hitsIn(index, "かさ")[0].matchedAlias).toBeUndefined();
+});
+
+test("filters on every type of an item", () => {
+  const ids = (wasteTypeId) => hitsIn(index, "かさ", { wasteTypeId }).map((hit) => hit.item.id);
+  expect(ids("metal")).toEqual(["傘", "傘立て"]);
+  expect(ids("burnable")).toEqual(["傘立て"]);
+});
+
+test.each([
+  ["kasa", "傘立て", "傘立て", "傘"],
+  ["ﾎﾞﾄﾙ", "ペットボトルカバー", "ペットボトルカバー", "ボトル"],
+  ["鍋", "なべ(鉄製)", "なべ(鉄製)", "なべ"],
+  ["すいとう", "水筒(金属製)", "水筒(金属製)", "水筒"],
+  ["batteries", "乾電池", "Dry cell battery", "battery"],
+])("%s marks its match in %s", (query, id, shown, marked) => {
+  const hit = hitsIn(index, query).find((found) => found.item.id === id);
+  const ranges = highlightRanges(hit, shown);
+  expect(ranges.map(({ start, end }) => shown.slice(start, end))).toEqual([marked]);
+});
+
+const word = (maxLength) =>
+  fc.string({ unit: fc.constantFrom(..."かがさとうい"), minLength: 1, maxLength });
+
+test("exact precedes prefix precedes substring, with every looser match after them", () => {
+  const RANKS = ["exact", "prefix", "substring"];
+  const items = fc.array(fc.tuple(word(5), word(5), fc.array(word(5), { maxLength: 2 })), {
+    minLength: 5,
+  });
+  fc.assert(
+    fc.property(items, word(3), (rows, query) => {
+      const all = rows.map(([name, reading, aliases], id) =>
+        makeItem(`${id}`, name, { reading, aliases }),
+      );
+      const rankOf = ({ name, reading, aliases }) =>
+        Math.min(
+          ...[name, reading, ...aliases].map((text) =>
+            text === query ? 0 : text.startsWith(query) ? 1 : text.includes(query) ? 2 : 3,
+          ),
+        );
+      const hits = hitsIn(build(all), toKatakana(query));
+      const literal = all
+        .map(rankOf)
+        .filter((rank) => rank < 3)
+        .sort();
+      expect(hits.slice(0, literal.length).map((hit) => rankOf(hit.item))).toEqual(literal);
+      expect(hits.slice(0, literal.length).map((hit) => hit.rank)).toEqual(
+        literal.map((rank) => RANKS[rank]),
+      );
+      expect(hits.slice(literal.length).filter((hit) => RANKS.includes(hit.rank))).toEqual([]);
+    }),
+    { numRuns: 300 },
+  );
+});
+
+test("any name, whatever its characters, finds its item and marks only its own text", () => {
+  const text = fc.oneof(
+    fc.string({ unit: "binary" }),
+    fc.string({ unit: fc.constantFrom(..."傘のー(ヴ)・ ｶﾞa1用") }),
+  );
+  fc.assert(
+    fc.property(text, text, (name, reading) => {
+      fc.pre(normalize(name) !== "");
+      const [hit] = hitsIn(build([makeItem("a", name, { reading })]), name);
+      expect(hit.rank).toBe("exact");
+      for (const { start, end } of highlightRanges(hit, name)) {
+        expect(0 <= start && start < end && end <= name.length).toBe(true);
+      }
+    }),
+    { numRuns: 300 },
+  );
+});
+
+test("any reading is found by its romaji", () => {
+  fc.assert(
+    fc.property(word(6), (reading) => {
+      expect(hitsIn(build([item("品", reading)]), toRomaji(reading))).toHaveLength(1);
+    }),
+  );
+});
+
+describeWithRealData("Kawasaki", () => {
+  test("puts the thing before its accessories", () => {
+    const city = build(JSON.parse(readRealData("kawasaki", "content", "package.json")).items);
+    const first = (query) => hitsIn(city, query)[0].item.name;
+    expect(first("ペットボトル")).toBe("飲料用のペットボトル");
+    expect(first("傘")).toBe("かさ");
+    expect(first("鍋")).toMatch(/^なべ\(/);
+    expect(first("電池")).toMatch(/^乾?電池\(/);
+  });
+});
