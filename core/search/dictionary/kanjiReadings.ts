@@ -8,6 +8,8 @@ import { isKanji, KANJI } from "./fold";
 const PRIOR_BY_LENGTH = [0, 0.02, 0.05, 0.01, 0.001];
 /** A first pass shares readings out by length alone; each later one by what the last found. */
 const LEARNING_PASSES = 2;
+/** Keeps a reading seen once, perhaps wrongly, from confirming itself. */
+const DISCOUNT = 0.97;
 const MAX_SPELLINGS = 8;
 const EVERYDAY_WORD = new RegExp([...EVERYDAY_READINGS.keys()].join("|"), "g");
 
@@ -39,9 +41,8 @@ export class KanjiReadings {
     return align(text, reading, (character, kana) => {
       const seen = this.plainCounts.get(character + plainKana(kana)) ?? 0;
       const prior = PRIOR_BY_LENGTH[kana.length] ?? 0;
-      // Squaring keeps a reading seen once, perhaps wrongly, from confirming itself.
       const total = this.plainCounts.get(character) ?? 0;
-      return (prior + (seen * seen) / (seen + 4)) / (1 + total);
+      return (prior + Math.max(0, seen - DISCOUNT)) / (1 + total);
     });
   }
 

@@ -25,7 +25,8 @@ const REST = `(?:[ぁ-ゖー?!。、.…]|${anyOf(
   "方法|方|仕方|場合|時|日|場所|料金|費用|手数料|教|知|下|良|何|可能|出来|大丈夫|曜|必要|袋|入|分",
   "捨|出|処分|処理|廃棄|別|回収|収集|燃|粗大|資源|可|不|区|類|先|来|行|持|申|込|思",
 )})*`;
-const QUESTION = new RegExp(`${anyOf(BIN, DISPOSAL, HOW_OR_WHEN)}${REST}$`);
+/** Never at the very start, since something must be left to ask about. */
+const QUESTION = new RegExp(`(?<=.)${anyOf(BIN, DISPOSAL, HOW_OR_WHEN)}${REST}$`);
 const QUESTION_FIRST = new RegExp(`^${anyOf(BIN, DISPOSAL, HOW_OR_WHEN, "ごみ")}(?:方法)?$`);
 const PARTICLE = /(?:って|とかは?|などは?|なら|[のはをがも])?[、,?!。]*$/;
 /** Says only why the thing is going. */
@@ -41,9 +42,8 @@ export function subjectsOf(query: string): string[] {
   const named = all.filter((word) => !QUESTION_FIRST.test(word));
   const words = named.length > 0 ? named : all;
   const joined = words.join("");
-  // From the second character, since something must be left to ask about.
-  const questionAt = joined.slice(1).search(QUESTION);
-  const asked = questionAt < 0 ? words.join(" ") : firstCharacters(words, questionAt + 1);
+  const questionAt = joined.search(QUESTION);
+  const asked = questionAt < 0 ? words.join(" ") : firstCharacters(words, questionAt);
   const isQuestion = questionAt >= 0 || words.length < all.length || /[?]$/.test(joined);
   const subject = (isQuestion && asked.replace(PARTICLE, "").trim()) || asked;
   const thing = subject.replace(CONDITION, "").trim();
