@@ -4,7 +4,7 @@ import { LANGUAGES } from "../../language";
 import type { Work } from "../../work";
 import { normalize } from "../normalize";
 import { contentWords } from "./english";
-import { FIRST_KANA, FIRST_KANJI, LAST_KANJI } from "./letters";
+import { FIRST_KANA, FIRST_KANJI, KATAKANA, LAST_KANJI } from "./letters";
 import { type Lexicon, readLexicon } from "./lexicon";
 import { type Field, MAX_COUNT, pairKey, posting } from "./postings";
 
@@ -15,6 +15,8 @@ export interface FaqIndex {
   faqs: Faq[];
   fields: Record<FieldName, Field>;
   lexicon: Lexicon;
+  /** The words that the FAQs write in katakana, normalised. */
+  loanwords: Set<string>;
 }
 
 /** About a millisecond of work for an interpreter. */
@@ -23,18 +25,20 @@ const CHARACTERS_PER_STEP = 1000;
 const FAQ_OVERHEAD = 20;
 /** Long text is cut before a full stop, where no indexed word or pair can straddle the cut. */
 const PASSAGE = /[^]{1,500}[^。.]*/g;
+const LOANWORD = new RegExp(`[${KATAKANA}][${KATAKANA}ー]{2,}`, "g");
 
 /** Indexes the questions, keywords and answers, in every language that the app shows. */
 export function* buildFaqIndex(faqs: Faq[]): Work<FaqIndex> {
+  const loanwords = new Set<string>();
   const fields = {
-    question: yield* buildField(faqs, "question"),
-    keywords: yield* buildField(faqs, "keywords"),
-    answer: yield* buildField(faqs, "answer"),
+    question: yield* buildField(faqs, "question", loanwords),
+    keywords: yield* buildField(faqs, "keywords", loanwords),
+    answer: yield* buildField(faqs, "answer", loanwords),
   };
-  return { faqs, fields, lexicon: yield* readLexicon() };
+  return { faqs, fields, loanwords, lexicon: yield* readLexicon() };
 }
 
-function* buildField(faqs: Faq[], name: FieldName): Work<Field> {
+function* buildField(faqs: Faq[], name: FieldName, loanwords: Set<string>): Work<Field> {
   const field: Field = { texts: [], relativeLengths: [], grams: new Map(), stems: new Map() };
   const lengths: number[] = [];
   let totalLength = 0;
@@ -45,7 +49,9 @@ function* buildField(faqs: Faq[], name: FieldName): Work<Field> {
     const normalized: string[] = [];
     for (const text of new Set(versions.flatMap((version) => version[name] ?? ""))) {
       for (const passage of text.match(PASSAGE) ?? [""]) {
-        normalized.push(addPassage(field, position, passage));
+        const oneWidth = passage.normalize("NFKC");
+        normalized.push(addPassage(field, position, oneWidth));
+        for (const word of oneWidth.match(LOANWORD) ?? []) loanwords.add(normalize(word));
         sinceYield += passage.length + FAQ_OVERHEAD;
         if (sinceYield < CHARACTERS_PER_STEP) continue;
         sinceYield = 0;
@@ -67,7 +73,7 @@ function* buildField(faqs: Faq[], name: FieldName): Work<Field> {
 
 function addPassage({ grams, stems }: Field, position: number, passage: string): string {
   const once = posting(position, 1);
-  for (const { stem } of contentWords(passage.normalize("NFKC"))) count(stems, stem, once);
+  for (const { stem } of contentWords(passage)) count(stems, stem, once);
   const text = normalize(passage);
   let previous = 0;
   for (let at = 0; at < text.length; at++) {

@@ -2,6 +2,7 @@ import { normalize } from "../normalize";
 import type { FaqIndex } from "./buildIndex";
 import { stem } from "./english";
 import { isHiragana } from "./letters";
+import type { Lexicon } from "./lexicon";
 import { COUNT_BITS, findForms, type Forms } from "./postings";
 import { type Term, textTerm } from "./terms";
 
@@ -30,12 +31,8 @@ export function matchKeywords(index: FaqIndex, query: string): KeywordMatches {
   const terms: Term[] = [];
   let positions: number[] | undefined;
   for (const keyword of new Set(query.split(/\s+/).map(normalize).filter(Boolean))) {
-    let forms = formsOf(index, keyword);
-    let holders = faqsWithAny(index, forms);
-    if (holders.size === 0) {
-      forms = completeReading(index, keyword);
-      holders = faqsWithAny(index, forms);
-    }
+    const forms = formsOf(index.lexicon, keyword);
+    const holders = faqsWithAny(index, forms);
     terms.push(...forms);
     positions = (positions ?? [...holders]).filter((position) => holders.has(position));
     if (positions.length === 0) break;
@@ -43,19 +40,20 @@ export function matchKeywords(index: FaqIndex, query: string): KeywordMatches {
   return { positions: positions ?? [], terms };
 }
 
-function formsOf({ lexicon }: FaqIndex, keyword: string): Term[] {
+function formsOf(lexicon: Lexicon, keyword: string): Term[] {
   const typed = textTerm("word", keyword);
   if (/^[a-z]+$/.test(keyword)) typed.stems.push(stem(keyword));
   const synonyms = lexicon.japanese.get(keyword) ?? lexicon.english.get(typed.stems[0] ?? "");
-  return synonyms ? [typed, { kind: "synonyms", ...synonyms }] : [typed];
+  const groups = synonyms ? [synonyms] : completeReading(lexicon, keyword);
+  return [typed, ...groups.map((forms): Term => ({ kind: "synonyms", ...forms }))];
 }
 
 /** A Japanese keyboard shows たいふ on the way to 台風, which no FAQ contains. */
-function completeReading({ lexicon }: FaqIndex, typed: string): Term[] {
+function completeReading(lexicon: Lexicon, typed: string): Forms[] {
   if (typed.length < SHORTEST_READING_PREFIX || !isHiragana(typed)) return [];
   const groups = new Set<Forms>();
   for (const [word, synonyms] of lexicon.japanese) {
     if (synonyms && word.startsWith(typed)) groups.add(synonyms);
   }
-  return [...groups].map((synonyms) => ({ kind: "synonyms", ...synonyms }));
+  return [...groups];
 }

@@ -1,41 +1,62 @@
 import { normalize } from "../normalize";
+import type { FaqIndex } from "./buildIndex";
 import { hasKanji, hasKatakana, isHiragana, isParticle } from "./letters";
-import type { Lexicon } from "./lexicon";
 import type { Forms } from "./postings";
 
 export interface KnownWords {
   /** The lexicon's words in the run, normalised. */
   words: { text: string; synonyms: Forms }[];
+  /** Words typed in hiragana that a FAQ may write in kana too. */
+  kanaWords: string[];
   /** The run with spaces in place of its fillers and of the known words in hiragana. */
   rest: string;
   hasFiller: boolean;
 }
 
+const LONGEST_WORD = 14;
 /** It follows kanji and verbs alike (生ごみ, 燃えるごみ), and occurs in no other word. */
 const ALWAYS_A_WORD = "ごみ";
+/** Grammar can spell a shorter loanword by chance: しないと holds ナイト. */
+const SHORTEST_SAFE_LOANWORD = 4;
 
-/** Finds the lexicon's words and fillers in an unbroken run of Japanese, longest first. */
-export function takeKnownWords({ japanese, longestEntry }: Lexicon, run: string): KnownWords {
+/** Finds the known words and the fillers in an unbroken run of Japanese, longest first. */
+export function takeKnownWords({ lexicon, loanwords }: FaqIndex, run: string): KnownWords {
   const folded = normalize(run);
-  const found: KnownWords = { words: [], rest: "", hasFiller: false };
+  const found: KnownWords = { words: [], kanaWords: [], rest: "", hasFiller: false };
+
+  /** What stands for `run.slice(start, end)` in `rest`, if it is known. */
+  const take = (start: number, end: number): string | undefined => {
+    const text = folded.slice(start, end);
+    const synonyms = lexicon.japanese.get(text);
+    if (synonyms === undefined && !loanwords.has(text)) return undefined;
+    const written = run.slice(start, end);
+    const blank = " ".repeat(written.length);
+    const next = run.charAt(end);
+    if (synonyms === null) {
+      if (hasKatakana(written)) return undefined;
+      found.hasFiller = true;
+      return blank;
+    }
+    if (synonyms === undefined) {
+      const isSafe = text.length >= SHORTEST_SAFE_LOANWORD || isBetweenParticles(found.rest, next);
+      if (!isHiragana(written) || !isSafe) return undefined;
+      found.kanaWords.push(text);
+      return blank;
+    }
+    if (text !== ALWAYS_A_WORD && !standsAlone(found.rest, written, next)) return undefined;
+    found.words.push({ text, synonyms });
+    if (!isHiragana(written)) return written;
+    if (synonyms.spellings.includes(text)) found.kanaWords.push(text);
+    return blank;
+  };
+
   while (found.rest.length < run.length) {
     const start = found.rest.length;
-    let taken = run.charAt(start);
-    for (let end = Math.min(run.length, start + longestEntry); end > start; end--) {
-      const text = folded.slice(start, end);
-      const synonyms = japanese.get(text);
-      if (synonyms === undefined) continue;
-      const written = run.slice(start, end);
-      const isWord = synonyms
-        ? text === ALWAYS_A_WORD || standsAlone(found.rest, written, run.charAt(end))
-        : !hasKatakana(written);
-      if (!isWord) continue;
-      if (synonyms) found.words.push({ text, synonyms });
-      else found.hasFiller = true;
-      taken = !synonyms || isHiragana(written) ? " ".repeat(written.length) : written;
-      break;
+    let taken: string | undefined;
+    for (let end = Math.min(run.length, start + LONGEST_WORD); end > start && !taken; end--) {
+      taken = take(start, end);
     }
-    found.rest += taken;
+    found.rest += taken ?? run.charAt(start);
   }
   return found;
 }
@@ -50,5 +71,10 @@ function standsAlone(before: string, written: string, next: string): boolean {
   }
   if (written.length > 2) return true;
   if (hasKatakana(written)) return !hasKatakana(previous + next) && next !== "ー";
-  return [previous, next].every((side) => !isHiragana(side) || isParticle(side) || side === "っ");
+  return isBetweenParticles(before, next);
+}
+
+function isBetweenParticles(before: string, next: string): boolean {
+  const isEdge = (letter: string): boolean => !isHiragana(letter) || isParticle(letter);
+  return isEdge(before.slice(-1)) && (isEdge(next) || next === "っ");
 }

@@ -38,10 +38,12 @@ const NONE: Postings = [];
 
 /** The FAQs whose field has any of the forms. */
 export function findForms(field: Field, { spellings, stems, wordEndsOnly }: Forms): Postings {
-  return [
-    ...spellings.map((text) => findText(field, text, wordEndsOnly && text.length === 1)),
-    ...stems.map((stem) => field.stems.get(stem) ?? NONE),
-  ].reduce(merge, NONE);
+  const japanese = spellings.map((text) =>
+    findText(field, text, wordEndsOnly && text.length === 1),
+  );
+  const english = stems.map((stem) => field.stems.get(stem) ?? NONE);
+  // A translation repeats the original's words, which does not make them more its subject.
+  return merge(sumOf(japanese), sumOf(english), Math.max);
 }
 
 export function containsText(field: Field, needle: string): boolean {
@@ -90,7 +92,16 @@ function rarestGram({ grams }: Field, needle: string): Postings | undefined {
   return rarest;
 }
 
-function merge(first: Postings, second: Postings): Postings {
+const addCounts = (a: number, b: number): number => Math.min(a + (b & MAX_COUNT), a | MAX_COUNT);
+
+const sumOf = (lists: Postings[]): Postings =>
+  lists.reduce((sum, list) => merge(sum, list, addCounts), NONE);
+
+function merge(
+  first: Postings,
+  second: Postings,
+  join: (a: number, b: number) => number,
+): Postings {
   if (first.length === 0) return second;
   if (second.length === 0) return first;
   const merged: number[] = [];
@@ -101,7 +112,7 @@ function merge(first: Postings, second: Postings): Postings {
     if (a >> COUNT_BITS !== b >> COUNT_BITS) {
       merged.push(a < b ? first[inFirst++]! : second[inSecond++]!);
     } else {
-      merged.push(Math.min(a + (b & MAX_COUNT), a | MAX_COUNT));
+      merged.push(join(a, b));
       inFirst++;
       inSecond++;
     }

@@ -17,12 +17,15 @@ const SATURATION = 1.2;
 const RARITY_EXPONENT = 1.25;
 /** Imagined FAQs that use a term once, so that a rare term's repetition is not overrated. */
 const REPETITION_PRIOR = 3;
+const MAX_REPETITION = 2.5;
 
 /** Each list is by the FAQ's position. */
 export interface Scores {
   scores: Float64Array;
   /** The share of the query's weight that the FAQ has, from 0 to 1. */
   coverage: Float64Array;
+  /** That weight itself, where 1 is a term of weight 1 that no other FAQ has. */
+  evidence: Float64Array;
   /** 1 where the FAQ has more than hints. */
   hasWord: Uint8Array;
 }
@@ -34,6 +37,7 @@ export function scoreFaqs(index: FaqIndex, terms: Term[]): Scores {
     Math.log(1 + (total - holders + 0.5) / (holders + 0.5)) ** RARITY_EXPONENT;
   const scores = new Float64Array(total);
   const coverage = new Float64Array(total);
+  const evidence = new Float64Array(total);
   const hasWord = new Uint8Array(total);
   const lastTermSeen = new Int32Array(total).fill(-1);
   let queryWeight = 0;
@@ -53,7 +57,10 @@ export function scoreFaqs(index: FaqIndex, terms: Term[]): Scores {
     }
     // A FAQ repeats the word that it is about, and uses other words in passing.
     const repetition = (occurrences + REPETITION_PRIOR) / (holders.length + REPETITION_PRIOR);
-    const weight = TERM_WEIGHTS[term.kind] * (term.isEchoed ? ECHO_WEIGHT : 1) * repetition;
+    const weight =
+      TERM_WEIGHTS[term.kind] *
+      (term.isEchoed ? ECHO_WEIGHT : 1) *
+      Math.min(repetition, MAX_REPETITION);
 
     FIELD_NAMES.forEach((name, fieldNumber) => {
       const list = lists[fieldNumber]!;
@@ -68,19 +75,19 @@ export function scoreFaqs(index: FaqIndex, terms: Term[]): Scores {
       }
     });
 
-    const share = weight * rarity(holders.length);
+    const share = (weight * rarity(holders.length)) / rarity(1);
     const isWord = term.kind !== "hint";
     queryWeight += share;
     for (let at = 0; at < holders.length; at++) {
-      coverage[holders[at]!]! += share;
+      evidence[holders[at]!]! += share;
       if (isWord) hasWord[holders[at]!] = 1;
     }
   });
 
   for (let position = 0; position < total; position++) {
     if (scores[position] === 0) continue;
-    coverage[position]! /= queryWeight;
+    coverage[position] = evidence[position]! / queryWeight;
     scores[position]! *= Math.sqrt(coverage[position]!);
   }
-  return { scores, coverage, hasWord };
+  return { scores, coverage, evidence, hasWord };
 }

@@ -16,10 +16,16 @@ export const SYNONYMS = `
 生ごみ 残飯 食べ残し 野菜くず scraps leftovers / なまごみ
 資源 リサイクル recycle recyclable / しげん
 集積所 集積場 ステーション 置き場 置場 捨て場 収集場所 / しゅうせきじょ しゅうせきしょ おきば
-持ち込 持込 持ちこ 搬入 dropoff / もちこみ もちこむ もちこめ はんにゅう
-不法投棄 ポイ捨て dumping flytipping littering / ふほうとうき
+持ち込 持込 持ちこ 搬入 持って行き 持っていき dropoff / もちこみ もちこむ もちこめ はんにゅう
+不法投棄 ポイ捨て illegal flytipping littering / ふほうとうき
 取り残 残され 残って 回収されな 収集されな 収集漏れ 回収漏れ 持っていってもらえな uncollected missed / のこって のこされ
 出し忘れ 出しそびれ 出し遅れ 寝坊 overslept / だしわすれ ねぼう
+大きさ サイズ 寸法 センチ size dimension / おおきさ
+大量 多量 たくさん 沢山 lots / たいりょう
+膨ら 膨張 ふくらん ふくらみ swollen bulging
+潰 つぶす つぶし つぶさ crush flatten
+穴 hole puncture pierce / あな
+間違 誤っ うっかり mistake accidentally / まちがえ まちがっ
 袋 bag sack / ふくろ ぶくろ
 指定 designated official
 処理券 シール ステッカー sticker label
@@ -86,7 +92,7 @@ export const SYNONYMS = `
 地震 震災 earthquake quake / じしん
 災害 防災 disaster / さいがい
 火事 火災 fire / かじ かさい
-祝日 祭日 休日 連休 ゴールデンウィーク holiday / しゅくじつ さいじつ きゅうじつ れんきゅう
+祝日 祭日 休日 連休 ゴールデンウィーク gw holiday / しゅくじつ さいじつ きゅうじつ れんきゅう
 土日 週末 土曜 日曜 weekend saturday sunday / どにち しゅうまつ どよう にちよう
 年末 年始 正月 大晦日 大みそか 元日 元旦 / ねんまつ ねんし しょうがつ おおみそか
 お盆 obon / おぼん
@@ -107,7 +113,7 @@ export const SYNONYMS = `
 壊れ 故障 破損 broken damaged / こわれ こしょう
 購入 買 販売 売って buy purchase sell / こうにゅう かえる かえます うって
 問い合わせ 問合せ 連絡先 contact / といあわせ れんらく
-電話 phone telephone / でんわ
+電話 telephone / でんわ
 通知 アラート リマインダー notification alert reminder / つうち
 カレンダー 日程 予定表 スケジュール calendar schedule / にってい
 冊子 パンフレット チラシ ガイドブック booklet leaflet pamphlet brochure / さっし

@@ -3,7 +3,7 @@ import type { FaqIndex } from "./buildIndex";
 import { contentWords } from "./english";
 import { knownPieces } from "./kanaPieces";
 import { takeKnownWords } from "./knownWords";
-import { HIRAGANA, isHiragana, isParticle, KANJI, KATAKANA } from "./letters";
+import { hasKanji, HIRAGANA, isHiragana, isParticle, KANJI, KATAKANA } from "./letters";
 import type { Forms } from "./postings";
 
 /**
@@ -32,7 +32,9 @@ const SCRIPT_RUN = new RegExp(
   "g",
 );
 /** After a compound these begin する or a particle, not the word's own ending. */
-const GRAMMAR_AFTER_COMPOUND = "しすさなまっ";
+const GRAMMAR_AFTER_COMPOUND = "あしすさなまっ";
+/** Alone, these are grammar: the 方 of 捨て方, the 時 of 捨てる時. */
+const FORMAL_NOUNS = "方時日何所事物人者等際為中上前後他";
 const AFTER_A_NOUN = /^(?:[はをのがもや]|って|とか|など|$)/;
 const VERB_ENDING = /[たてるう]$/;
 /** Pieces that make up less of a kana word than this match it only by chance. */
@@ -85,8 +87,8 @@ function completeStem(index: FaqIndex, typed: string): string[] {
 }
 
 function readJapanese(index: FaqIndex, run: string): Reading {
-  const { words, rest, hasFiller } = takeKnownWords(index.lexicon, run);
-  const terms: Term[] = [];
+  const { words, kanaWords, rest, hasFiller } = takeKnownWords(index, run);
+  const terms = kanaWords.map((word) => textTerm("word", word));
   let hasGrammar = hasFiller;
   for (const { 0: text, 1: kanji, 2: katakana, index: start } of rest.matchAll(SCRIPT_RUN)) {
     const following = run.slice(start + text.length);
@@ -95,13 +97,12 @@ function readJapanese(index: FaqIndex, run: string): Reading {
     } else if (katakana) {
       terms.push(...katakanaTerms(index, normalize(katakana)));
     } else {
+      // The first kana after a word is a particle or the word's own ending.
       const opensWithParticle = start > 0 && isParticle(text.charAt(0));
+      const skipsFirst = opensWithParticle || hasKanji(rest.charAt(start - 1));
       hasGrammar ||= opensWithParticle;
-      terms.push(...hiraganaTerms(index, text.slice(opensWithParticle ? 1 : 0), following));
+      terms.push(...hiraganaTerms(index, text.slice(skipsFirst ? 1 : 0), following));
     }
-  }
-  for (const { text, synonyms } of words) {
-    if (synonyms.spellings.includes(text) && isHiragana(text)) terms.push(textTerm("word", text));
   }
   for (const term of terms) {
     term.isEchoed = words.some(({ text }) => text.includes(term.spellings[0]!));
@@ -115,9 +116,8 @@ function kanjiTerms(kanji: string, next: string): Term[] {
     isHiragana(next) &&
     !isParticle(next) &&
     (kanji.length === 1 || !GRAMMAR_AFTER_COMPOUND.includes(next));
-  const terms = [...kanji].map((one) =>
-    textTerm(kanji.length === 1 && !isInflected ? "piece" : "hint", one),
-  );
+  const isWord = kanji.length === 1 && !isInflected && !FORMAL_NOUNS.includes(kanji);
+  const terms = [...kanji].map((one) => textTerm(isWord ? "piece" : "hint", one));
   const word = isInflected ? kanji + next : kanji;
   for (let at = 2; at <= word.length; at++) terms.push(textTerm("piece", word.slice(at - 2, at)));
   return terms;
@@ -137,13 +137,13 @@ function hiraganaTerms(index: FaqIndex, kana: string, following: string): Term[]
   const bare = kana.replace(/(..)[はをのがも]$/, "$1");
   if (bare.length < 2) return [];
   const pieces = knownPieces(index, bare);
-  return pieces.map((piece) => {
+  return pieces.flatMap((piece) => {
     const after = kana.slice(kana.indexOf(piece) + piece.length) + following;
     const isNoun =
       AFTER_A_NOUN.test(after) &&
       !VERB_ENDING.test(piece) &&
       isMostOf([piece], bare) &&
       (piece.length > 2 || after !== "");
-    return textTerm(isNoun ? "word" : "hint", piece);
+    return isNoun || piece.length > 2 ? textTerm(isNoun ? "word" : "hint", piece) : [];
   });
 }
