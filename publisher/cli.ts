@@ -3,6 +3,7 @@ import { resolve } from "node:path";
 import { LANGUAGES, type Language } from "@core/language";
 import { Command, InvalidArgumentError, Option } from "commander";
 
+import type { SearchOptions } from "./commands/search";
 import { systemLanguage, translate, type MessageCode } from "./messages/translate";
 import type { Permissions } from "./output/safeguards";
 
@@ -44,7 +45,48 @@ program
     process.exitCode = await runCheck(fullPath(folder), language());
   });
 
-//MORE
+program
+  .command("init")
+  .description(help("helpInit"))
+  .argument("<dir>")
+  .action(async (folder: string) => {
+    const { runInit } = await import("./commands/init");
+    process.exitCode = await runInit(fullPath(folder), language());
+  });
+
+program
+  .command("search")
+  .description(help("helpSearch"))
+  .argument("<dir>")
+  .option("--faq", help("helpFaq"))
+  .option("--json", help("helpJson"))
+  .action(async (folder: string, options: SearchOptions) => {
+    const { runSearch } = await import("./commands/search");
+    process.exitCode = await runSearch(fullPath(folder), options, language());
+  });
+
+program
+  .command("preview")
+  .description(help("helpPreview"))
+  .argument("[dir]")
+  .option("--port <number>", help("helpPort"), parsePort)
+  .action(async (folder: string | undefined, { port }: { port?: number }) => {
+    const { runPreview } = await import("./preview/runPreview");
+    const contentDir = folder === undefined ? undefined : fullPath(folder);
+    await runPreview({ contentDir, port, language: language() });
+  });
+
+function parsePort(text: string): number {
+  if (/^\d+$/.test(text) && Number(text) < 2 ** 16) return Number(text);
+  throw new InvalidArgumentError(translate(language(), "badPort"));
+}
+
+// A reader such as `head` may stop listening before the output ends.
+process.stdout.on("error", (error: NodeJS.ErrnoException) => {
+  if (error.code !== "EPIPE") throw error;
+  process.exit();
+});
+
 program.parseAsync().catch((error: NodeJS.ErrnoException) => {
   const reason = error.message;
   console.error(error.syscall ? translate(language(), "fileSystem", { reason }) : error);
