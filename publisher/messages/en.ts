@@ -89,6 +89,7 @@ export const en = {
     "Remarks do not change the calendar. If this one should, write it as a rule or an exception.",
   emptyRule:
     "The cell is empty, so the area has no collection of this type. If that is right, write なし.",
+  noType: "The type is empty, so nothing is collected on this date. If that is right, write なし.",
   datesOutside: "Dates outside the calendar's range are left out.",
   deadlinesDiffer:
     "Row {other} gives this area another deadline. An area has one; a type's own goes in the wasteTypes sheet.",

@@ -116,6 +116,7 @@ function collectionReader(
   function datedCollection(row: ScheduleRow, field: "date" | "weekday"): Collection | undefined {
     const typeText = row.text("wasteType");
     // Calendars exported whole have a row for days without a collection too.
+    if (!typeText && field === "date" && typeColumns.length === 0) row.warn("noType", "wasteType");
     if (saysNothing(typeText) || (!typeText && field === "date")) return { typeIds: [], rules: [] };
     const typeIds = row.required("wasteType") ? row.parse("wasteType", parseTypes) : undefined;
     const rules = row.required(field) ? rulesAt(row, field) : undefined;

@@ -29,7 +29,8 @@ const HEADER_TAIL = /[_\sの]*\(?(?:(?:収集|回収)?曜日|(?:収集|回収)�
 /** Columns about the record itself, whose dates and weekdays are not collections. */
 const BOOKKEEPING = /(?:更新|確認|作成|登録|改[定訂]|公開)(?:年月)?日|updated|modified|created/i;
 const REMARKS = /備考|メモ|注記|^notes?$|^remarks?$/i;
-const PART_OF_A_RULE = /曜|[毎隔]週|[偶奇]数[月週]|\d ?[週回]目|^第 ?\d[\d第・,、 ]*週?$/;
+const PART_OF_A_RULE =
+  /[月火水木金土日]曜|[毎隔]週|[偶奇]数[月週]|\d ?[週回]目|^第 ?\d[\d第・,、 ]*週?$/;
 const HEADER_OF_A_RULE = /週|曜|回目|収集日|収集月|頻度/;
 
 /** `undefined` when the sheet is laid out in a way that is not read. */
