@@ -13,6 +13,7 @@ export const en = {
   noSource: "There is no folder or workbook at {path}.",
   unreadableFile: "The file could not be read ({reason}).",
   unsupportedFile: "Save this file as .xlsx or .csv, or move it out of the folder.",
+  emptyFile: "The file is empty. Save it again with its header, or remove it.",
   fileTooLarge: "The file is larger than the limit of {limit} MB.",
   unpackedTooLarge: "The workbook unpacks to more than the limit of {limit} MB.",
   sheetTooLarge:

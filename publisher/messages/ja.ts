@@ -14,6 +14,7 @@ export const ja: typeof en = {
   noSource: "{path} にフォルダーもブックもありません。",
   unreadableFile: "ファイルを読み込めません（{reason}）。",
   unsupportedFile: ".xlsx か .csv で保存し直すか、フォルダーの外へ移してください。",
+  emptyFile: "ファイルが空です。見出しを入れて保存し直すか、削除してください。",
   fileTooLarge: "ファイルが上限の{limit}MBを超えています。",
   unpackedTooLarge: "ブックの展開後の大きさが上限の{limit}MBを超えています。",
   sheetTooLarge:

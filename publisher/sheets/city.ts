@@ -29,7 +29,8 @@ type Entry = Place & { found: string };
 
 const SPEC = { columns: CITY_KEYS, required: [] };
 const REQUIRED: Key[] = ["name", "calendarFrom", "calendarTo"];
-const HEADER_WORD = /^(?:key|項目名?|キー|設定項目)$/i;
+const KEY_HEADER = /^(?:key|項目名?|キー|設定項目)$/i;
+const VALUE_HEADER = /^(?:value|値|内容|設定値)$/i;
 
 const parseUrl: Parser<string> = (text) =>
   /^https?:\/\/\S+$/i.test(text) && URL.canParse(text) ? accept(text) : refuse("badUrl");
@@ -67,19 +68,22 @@ export function readCity(grid: Grid | undefined, report: Report): CitySheet {
   };
 }
 
-/** Each key's value: the cell to its right. Columns further right are the editor's own notes. */
+/** Without a header, a key is its row's first cell and the value the next. The rest are notes. */
 function readEntries({ label: sheet, rows }: Grid, report: Report): Map<string, Entry> {
   const entries = new Map<string, Entry>();
+  const columnsOf = (cells: string[]): number[] =>
+    [KEY_HEADER, VALUE_HEADER].map((word) => cells.findIndex((cell) => word.test(plain(cell))));
+  const named = rows.map(columnsOf).find((columns) => !columns.includes(-1));
   rows.forEach((cells, index) => {
-    const at = cells.findIndex(Boolean);
-    if (at < 0) return;
+    const [at = cells.findIndex(Boolean), valueAt = at + 1] = named ?? [];
+    if (!cells[at]) return;
     const { field, english, header } = readHeader([cells[at]!], SPEC)[0]!;
-    const found = cells[at + 1] ?? "";
-    const place = { sheet, row: index + 1, column: `${columnLetters(at + 1)} (${header})`, found };
+    const found = cells[valueAt] ?? "";
+    const place = { sheet, row: index + 1, column: `${columnLetters(valueAt)} (${header})`, found };
     // A title has no value, or repeats itself across merged cells.
     const isTitle = !found || found === header;
     if (!field) {
-      if (!isTitle && !HEADER_WORD.test(plain(header))) report.warn("ignoredKey", place);
+      if (!isTitle && !KEY_HEADER.test(plain(header))) report.warn("ignoredKey", place);
       return;
     }
     const key = english ? `${field}_en` : field;

@@ -49,7 +49,7 @@ export function readExceptions(
   areas: AreaNames | undefined,
   report: Report,
 ): ExceptionSheet {
-  if (!grid?.rows.some((cells) => cells.some(Boolean))) return { exceptions: [], complete: true };
+  if (!grid) return { exceptions: [], complete: true };
   const table = openTable(grid, EXCEPTIONS, report);
   if (!table) return { exceptions: [], complete: false };
   if (table.rows.length > LIMITS.exceptions) {

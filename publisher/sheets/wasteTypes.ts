@@ -45,9 +45,9 @@ export function readWasteTypes(
   report: Report,
 ): WasteTypeSheet | undefined {
   const table = openSimpleTable(grid, WASTE_TYPES, report);
-  if (!grid || (!table && grid.rows.flat().some(Boolean))) return undefined;
-  if (!table?.rows.length || table.rows.length > LIMITS.wasteTypes) {
-    report.error("rowCount", { sheet: grid.label }, { limit: LIMITS.wasteTypes });
+  if (!table) return undefined;
+  if (table.rows.length === 0 || table.rows.length > LIMITS.wasteTypes) {
+    report.error("rowCount", { sheet: table.sheet }, { limit: LIMITS.wasteTypes });
     return undefined;
   }
 

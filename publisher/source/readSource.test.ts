@@ -19,6 +19,7 @@ test.each([
   ["a title and empty rows", (text) => `令和8年度の一覧\n\n${text.replace(/\n/g, "\n,,\n")}`],
   ["full-width digits", (text) => text.replace(/\d/g, (digit) => "０１２３４５６７８９"[digit])],
   ["stray spaces", (text) => text.replace(/,/g, "\u3000, ")],
+  ["columns in reverse", (text) => text.replace(/.+/g, (line) => line.split(",").reverse().join())],
   ["8時30分", (text) => text.replace("8:30", "8時30分")],
 ])("%s gives the same package", async (_, change) => {
   expect((await build(eachSheet(change))).content).toEqual((await build()).content);
@@ -57,4 +58,9 @@ test("a formula without its result is not an empty cell", async () => {
     "schedule.xlsx": await workbookOf(rows),
   });
   expect(errors).toMatchObject([{ rows: [2], column: "C (缶)", found: "#N/A" }]);
+});
+
+test("an empty file does not pass for a sheet without exceptions", async () => {
+  const { errors } = await build({ "exceptions.csv": "" });
+  expect(errors).toMatchObject([{ code: "emptyFile", sheet: "exceptions.csv" }]);
 });

@@ -80,6 +80,8 @@ async function readSheets(file: string, name: SheetName | undefined): Promise<Pa
   if (!extension.startsWith(".xls")) {
     const { readDelimited } = await import("./readDelimited");
     const rows = readDelimited(bytes, SHEET_SPECS[name ?? "exceptions"]);
+    // A failed export leaves an empty file, which must not read as "no exceptions".
+    if (name && rows.ok && rows.value.every(isBlank)) return refuse("emptyFile");
     return rows.ok ? accept([{ label, name, grid: { label, rows: rows.value } }]) : rows;
   }
 
@@ -87,6 +89,7 @@ async function readSheets(file: string, name: SheetName | undefined): Promise<Pa
   const workbook = await readWorkbook(bytes);
   if (!workbook.ok) return workbook;
   const tabs = workbook.value.filter((tab) => !tab.rows.every(isBlank));
+  if (name && tabs.length === 0) return refuse("emptyFile");
   if (name && tabs.length === 1) return accept([{ label, name, grid: { ...tabs[0]!, label } }]);
   const sheets = tabs.map((tab) => {
     const grid = { ...tab, label: `${label} [${tab.label}]` };

@@ -67,7 +67,7 @@ export function openSimpleTable<Field extends string>(
   spec: SheetSpec<Field>,
   report: Report,
 ): Table<Field> | undefined {
-  if (!grid || grid.rows.every(isBlank)) return undefined;
+  if (!grid) return undefined;
   const table = openTable(grid, spec, report);
   if (table) listIgnored(table, unknownColumns(table));
   return table;
