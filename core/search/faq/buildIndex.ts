@@ -7,6 +7,7 @@ import { contentWords } from "./english";
 import { FIRST_KANA, FIRST_KANJI, KATAKANA, LAST_KANJI } from "./letters";
 import { type Lexicon, readLexicon } from "./lexicon";
 import { type Field, MAX_COUNT, pairKey, posting } from "./postings";
+import { weighQuestions } from "./questionFit";
 
 export const FIELD_NAMES = ["question", "keywords", "answer"] as const;
 export type FieldName = (typeof FIELD_NAMES)[number];
@@ -14,6 +15,8 @@ export type FieldName = (typeof FIELD_NAMES)[number];
 export interface FaqIndex {
   faqs: Faq[];
   fields: Record<FieldName, Field>;
+  /** See `weighQuestions`. */
+  questionWeights: Float64Array;
   lexicon: Lexicon;
   /** The words that the FAQs write in katakana, normalised. */
   loanwords: Set<string>;
@@ -35,7 +38,8 @@ export function* buildFaqIndex(faqs: Faq[]): Work<FaqIndex> {
     keywords: yield* buildField(faqs, "keywords", loanwords),
     answer: yield* buildField(faqs, "answer", loanwords),
   };
-  return { faqs, fields, loanwords, lexicon: yield* readLexicon() };
+  const questionWeights = yield* weighQuestions(fields.question);
+  return { faqs, fields, questionWeights, loanwords, lexicon: yield* readLexicon() };
 }
 
 function* buildField(faqs: Faq[], name: FieldName, loanwords: Set<string>): Work<Field> {

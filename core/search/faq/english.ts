@@ -73,6 +73,7 @@ export function stem(word: string): string {
     .replace(/^(.*[aeiouy].*?)(?:ing|ed)$/, (whole, root: string) =>
       root.length < 3 || whole.endsWith("eed") ? whole : root.replace(/([^ls])\1$/, "$1"),
     )
+    .replace(/(...el)l$/, "$1")
     .replace(/(...[ct])ion$/, "$1")
     .replace(/(...)e$/, "$1");
 }

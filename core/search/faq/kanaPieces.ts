@@ -3,6 +3,7 @@ import { containsText } from "./postings";
 
 /** Two kana in a row occur by chance, so a shorter piece of an unknown word proves nothing. */
 const SHORTEST_PIECE = 3;
+const NEVER_FIRST = "ーんっゃゅょぁぃぅぇぉ";
 
 /**
  * The longest pieces of normalised kana that some FAQ has. With no dictionary on the phone, the
@@ -17,7 +18,7 @@ export function knownPieces(index: FaqIndex, kana: string): string[] {
   while (start + SHORTEST_PIECE <= kana.length) {
     let end = start + SHORTEST_PIECE - 1;
     while (end < kana.length && isKnown(kana.slice(start, end + 1))) end++;
-    const isPiece = end - start >= SHORTEST_PIECE;
+    const isPiece = end - start >= SHORTEST_PIECE && !NEVER_FIRST.includes(kana.charAt(start));
     if (isPiece) pieces.push(kana.slice(start, end));
     start = isPiece ? end : start + 1;
   }

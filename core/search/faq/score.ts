@@ -1,5 +1,6 @@
 import { type FaqIndex, FIELD_NAMES, type FieldName } from "./buildIndex";
 import { COUNT_BITS, findForms, MAX_COUNT } from "./postings";
+import { weighMentions } from "./questionFit";
 import type { Term, TermKind } from "./terms";
 
 const TERM_WEIGHTS: Record<TermKind, number> = { word: 1.5, synonyms: 1.2, piece: 0.4, hint: 0.4 };
@@ -18,6 +19,8 @@ const RARITY_EXPONENT = 1.25;
 /** Imagined FAQs that use a term once, so that a rare term's repetition is not overrated. */
 const REPETITION_PRIOR = 3;
 const MAX_REPETITION = 2.5;
+/** Favours the general FAQ over one about a special case that the resident did not mention. */
+const QUESTION_FIT_BONUS = 0.5;
 
 /** Each list is by the FAQ's position. */
 export interface Scores {
@@ -84,10 +87,12 @@ export function scoreFaqs(index: FaqIndex, terms: Term[]): Scores {
     }
   });
 
+  const mentioned = weighMentions(index.fields.question, terms);
   for (let position = 0; position < total; position++) {
     if (scores[position] === 0) continue;
     coverage[position] = evidence[position]! / queryWeight;
-    scores[position]! *= Math.sqrt(coverage[position]!);
+    const fit = Math.min(1, mentioned[position]! / (index.questionWeights[position] || 1));
+    scores[position]! *= Math.sqrt(coverage[position]!) * (1 + QUESTION_FIT_BONUS * fit);
   }
   return { scores, coverage, evidence, hasWord };
 }

@@ -10,7 +10,7 @@ export const SYNONYMS = `
 捨て 処分 廃棄 出し方 dispose disposal discard throw rid toss / すてる すてた すてれ すてら すてかた すて方 すてて しょぶん はいき だしかた
 収集 回収 collect pickup pick / しゅうしゅう かいしゅう
 分別 分け方 sort separate / ぶんべつ わけかた
-粗大ごみ 粗大 大型ごみ 大きなごみ 大きいごみ bulky oversized / そだい おおがた
+粗大 大型ごみ 大きなごみ 大きいごみ bulky oversized / そだい おおがた
 可燃 燃える 燃やす 燃やせる burnable combustible / かねん もえる もやす もやせる
 不燃 燃えない 燃やさない 燃やせない nonburnable unburnable incombustible noncombustible / ふねん もえない もやさない もやせない
 生ごみ 残飯 食べ残し 野菜くず scraps leftovers / なまごみ
