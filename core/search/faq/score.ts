@@ -3,7 +3,7 @@ import { COUNT_BITS, findForms, MAX_COUNT } from "./postings";
 import { weighMentions } from "./questionFit";
 import type { Term, TermKind } from "./terms";
 
-const TERM_WEIGHTS: Record<TermKind, number> = { word: 1.5, synonyms: 1.2, piece: 0.4, hint: 0.4 };
+const TERM_WEIGHTS: Record<TermKind, number> = { word: 2, synonyms: 1.2, piece: 0.4, hint: 0.4 };
 /** A word that is also scored through its synonyms would otherwise count twice. */
 const ECHO_WEIGHT = 0.5;
 /** `lengthPenalty` is BM25's b. A short question with the word is more about it than a long one. */
