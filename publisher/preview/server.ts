@@ -25,7 +25,10 @@ export function contentIdOf(contentDir: string): string {
 }
 
 /** Answers `/content/…` from the folder, read afresh each time, and leaves the rest to `other`. */
-export function contentHandler(contentDir: string, other: RequestListener = notFound): RequestListener {
+export function contentHandler(
+  contentDir: string,
+  other: RequestListener = notFound,
+): RequestListener {
   const serveFile = sirv(contentDir, { dev: true, extensions: [] });
   return (request, response) => {
     if (!request.url?.startsWith(CONTENT_PATH)) return other(request, response);
@@ -43,14 +46,22 @@ export function appHandler(webDir: string, contentDir: string): RequestListener 
   // Expo puts a hash in each script's and font's name.
   const serveAsset = sirv(webDir, { extensions: [], maxAge: YEAR_SECONDS, immutable: true });
   return contentHandler(contentDir, (request, response) => {
-    if (/^\/(_expo\/|assets\/|favicon\.ico)/.test(request.url ?? "")) return serveAsset(request, response);
-    response.writeHead(200, { "Content-Type": "text/html; charset=utf-8", "Cache-Control": "no-cache" });
+    if (/^\/(_expo\/|assets\/|favicon\.ico)/.test(request.url ?? ""))
+      return serveAsset(request, response);
+    response.writeHead(200, {
+      "Content-Type": "text/html; charset=utf-8",
+      "Cache-Control": "no-cache",
+    });
     response.end(page);
   });
 }
 
 /** Port 0 takes any free port. Rejects when the port is in use. */
-export async function listen(handler: RequestListener, port: number, host = "127.0.0.1"): Promise<RunningServer> {
+export async function listen(
+  handler: RequestListener,
+  port: number,
+  host = "127.0.0.1",
+): Promise<RunningServer> {
   const server = createServer(handler).listen(port, host);
   await once(server, "listening");
   return {

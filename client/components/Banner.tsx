@@ -1,0 +1,72 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import type { ColorName } from "@/constants/colors";
+import { RADIUS } from "@/constants/layout";
+import { useColors } from "@/hooks/useTheme";
+
+import { AppText } from "./AppText";
+import { Icon, type IconName } from "./Icon";
+import { Touchable } from "./Touchable";
+
+interface BannerProps {
+  text: string;
+  /** A second, lighter line. */
+  detail?: string;
+  tone?: keyof typeof TONES;
+  icon?: IconName;
+  onPress?: () => void;
+  testID?: string;
+}
+
+const TONES = {
+  warning: { fill: "warningTint", ink: "warning", icon: "alert-triangle" },
+  info: { fill: "track", ink: "secondary", icon: "info" },
+} satisfies Record<string, { fill: ColorName; ink: ColorName; icon: IconName }>;
+
+export function Banner({
+  text,
+  detail,
+  tone = "warning",
+  icon,
+  onPress,
+  testID,
+}: BannerProps): ReactElement {
+  const colors = useColors();
+  const look = TONES[tone];
+  const frame = { testID, style: [styles.banner, { backgroundColor: colors[look.fill] }] };
+  const body = (
+    <>
+      <Icon name={icon ?? look.icon} size={18} color={look.ink} />
+      <View style={styles.texts}>
+        <AppText variant="label" color={look.ink}>
+          {text}
+        </AppText>
+        {!!detail && (
+          <AppText variant="note" color={look.ink}>
+            {detail}
+          </AppText>
+        )}
+      </View>
+    </>
+  );
+  if (!onPress) return <View {...frame}>{body}</View>;
+  return (
+    <Touchable {...frame} onPress={onPress}>
+      {body}
+      <Icon name="chevron-right" size={18} color={look.ink} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: "row",
+    alignItems: "center",
+    gap: 8,
+    paddingHorizontal: 12,
+    paddingVertical: 12,
+    borderRadius: RADIUS.field,
+  },
+  texts: { flex: 1 },
+});

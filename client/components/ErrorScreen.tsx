@@ -1,0 +1,27 @@
+import type { ReactElement } from "react";
+
+import { useText } from "@/hooks/useText";
+import { commonText } from "@/locales/common";
+
+import { Button } from "./Button";
+import { EmptyState } from "./EmptyState";
+import { TabHeader } from "./Header";
+import { ScrollScreen } from "./Screen";
+
+interface ErrorScreenProps {
+  cause: keyof (typeof commonText)["en"]["errors"];
+  onAction: () => void;
+}
+
+export function ErrorScreen({ cause, onAction }: ErrorScreenProps): ReactElement {
+  const text = useText(commonText);
+  const { title, hint, action } = text.errors[cause];
+  return (
+    <ScrollScreen>
+      <TabHeader title={text.appName} />
+      <EmptyState icon="alert-circle" title={title} hint={hint}>
+        <Button label={action} onPress={onAction} />
+      </EmptyState>
+    </ScrollScreen>
+  );
+}

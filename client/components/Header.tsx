@@ -1,0 +1,61 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useText } from "@/hooks/useText";
+import { commonText } from "@/locales/common";
+
+import { AppText } from "./AppText";
+import { IconButton } from "./IconButton";
+
+interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** A control at the right edge. */
+  action?: ReactNode;
+}
+
+/** The heading of a tab's first screen. */
+export function TabHeader(props: HeaderProps): ReactElement {
+  return <Header variant="tabTitle" {...props} />;
+}
+
+/** The heading of any other screen, beside its back button. */
+export function DetailHeader(props: HeaderProps): ReactElement {
+  const navigation = useAppNavigation();
+  const text = useText(commonText);
+  const back = (
+    <IconButton icon="arrow-left" label={text.back} onPress={() => navigation.goBack()} />
+  );
+  return <Header variant="title" leading={back} {...props} />;
+}
+
+function Header({
+  title,
+  subtitle,
+  action,
+  variant,
+  leading,
+}: HeaderProps & { variant: "tabTitle" | "title"; leading?: ReactNode }): ReactElement {
+  return (
+    <View style={styles.header}>
+      {leading}
+      <View style={styles.titles}>
+        <AppText variant={variant} heading={1}>
+          {title}
+        </AppText>
+        {!!subtitle && (
+          <AppText variant="note" color="secondary">
+            {subtitle}
+          </AppText>
+        )}
+      </View>
+      {action}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { flexDirection: "row", alignItems: "flex-start", gap: 12 },
+  titles: { flex: 1, alignSelf: "center" },
+});

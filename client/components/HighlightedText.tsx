@@ -1,0 +1,28 @@
+import type { ReactElement, ReactNode } from "react";
+import { Text } from "react-native";
+
+import type { TextRange } from "@core/search/textRange";
+
+import { makeStyles } from "@/hooks/useTheme";
+
+interface HighlightedTextProps {
+  text: string;
+  /** In order, and not overlapping. */
+  ranges: TextRange[];
+}
+
+/** Text with its matches marked. It goes inside an `AppText`, whose look it takes. */
+export function HighlightedText({ text, ranges }: HighlightedTextProps): ReactElement {
+  const styles = useStyles();
+  const pieces = ranges.flatMap(({ start, end }, index): ReactNode[] => [
+    text.slice(ranges[index - 1]?.end ?? 0, start),
+    <Text key={start} style={styles.match}>
+      {text.slice(start, end)}
+    </Text>,
+  ]);
+  return <>{[...pieces, text.slice(ranges.at(-1)?.end ?? 0)]}</>;
+}
+
+const useStyles = makeStyles((colors) => ({
+  match: { backgroundColor: colors.accentTint },
+}));

@@ -1,0 +1,25 @@
+import type { ReactElement, ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "./AppText";
+
+interface SectionProps {
+  title: string;
+  children?: ReactNode;
+}
+
+/** A heading and what stands under it. With no children it is a list's header row. */
+export function Section({ title, children }: SectionProps): ReactElement {
+  return (
+    <View style={styles.section}>
+      <AppText variant="section" heading={2}>
+        {title}
+      </AppText>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: 8, paddingTop: 8 },
+});

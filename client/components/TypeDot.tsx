@@ -1,0 +1,17 @@
+import type { ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+interface TypeDotProps {
+  color: string;
+  /** Sets it off from a filled background. */
+  ringed?: boolean;
+}
+
+export function TypeDot({ color, ringed }: TypeDotProps): ReactElement {
+  return <View style={[styles.dot, ringed && styles.ringed, { backgroundColor: color }]} />;
+}
+
+const styles = StyleSheet.create({
+  dot: { width: 9, height: 9, borderRadius: 5 },
+  ringed: { boxShadow: "0 0 0 1.5px #FFFFFF" },
+});

@@ -1,0 +1,32 @@
+<!doctype html>
+<html lang="ja">
+  <head>
+    <meta charset="utf-8" />
+    <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
+    <meta name="color-scheme" content="light dark" />
+    <title>%WEB_TITLE%</title>
+    <style>
+      html,
+      body,
+      #root {
+        height: 100%;
+      }
+      body {
+        overflow: hidden;
+        background: #f8fafc;
+      }
+      #root {
+        display: flex;
+      }
+      @media (prefers-color-scheme: dark) {
+        body {
+          background: #0f172a;
+        }
+      }
+    </style>
+  </head>
+  <body>
+    <noscript>JavaScriptを有効にしてください。 Please turn on JavaScript.</noscript>
+    <div id="root"></div>
+  </body>
+</html>

@@ -1,0 +1,15 @@
+import type { ReactElement } from "react";
+
+import { TabHeader } from "@/components/Header";
+import { ScrollScreen } from "@/components/Screen";
+import { useText } from "@/hooks/useText";
+import { commonText } from "@/locales/common";
+
+export function MoreScreen(): ReactElement {
+  const text = useText(commonText);
+  return (
+    <ScrollScreen>
+      <TabHeader title={text.screens.More} />
+    </ScrollScreen>
+  );
+}

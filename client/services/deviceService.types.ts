@@ -1,0 +1,17 @@
+import type { Language } from "@core/language";
+
+export interface DeviceService {
+  /** Japanese on a Japanese device, English on any other. */
+  language(): Language;
+  /** Tells assistive technology which language the interface is in. */
+  declareLanguage(language: Language): void;
+  /** Whether the device's clock now reads differently from one at this UTC offset. */
+  isAwayFrom(utcOffsetMinutes: number): boolean;
+  /** The resident's text size, where 1 is the default. */
+  textScale(): number;
+  hideSplash(): void;
+  /** What stands before the path in a link to this app. */
+  linkPrefixes(): string[];
+  /** Opens a web page, a phone number or another app. Rejects when nothing can. */
+  open(url: string): Promise<void>;
+}

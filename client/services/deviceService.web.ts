@@ -1,0 +1,19 @@
+import type { DeviceService } from "./deviceService.types";
+
+const DEFAULT_FONT_PX = 16;
+
+export const deviceService: DeviceService = {
+  language: () => (/^ja\b/i.test(navigator.language) ? "ja" : "en"),
+  declareLanguage(language) {
+    document.documentElement.lang = language;
+  },
+  isAwayFrom: (utcOffsetMinutes) => -new Date().getTimezoneOffset() !== utcOffsetMinutes,
+  textScale: () =>
+    parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_FONT_PX,
+  hideSplash: () => {},
+  linkPrefixes: () => [],
+  async open(url) {
+    // A new tab for `tel:` or `webcal:` would stay behind, empty.
+    window.open(url, url.startsWith("http") ? "_blank" : "_self", "noopener");
+  },
+};

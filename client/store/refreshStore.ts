@@ -1,0 +1,43 @@
+import { create } from "zustand";
+
+import { updateService, type UpdateOutcome } from "@/services/content/updateService";
+
+import { loadContent } from "./contentStore";
+
+export type { UpdateOutcome };
+
+interface RefreshState {
+  activity: "idle" | "checking" | "downloading";
+  /** How the latest refresh ended; `null` before the first has. */
+  outcome: UpdateOutcome | null;
+  connected: boolean;
+}
+
+export const useRefreshStore = create<RefreshState>(() => ({
+  activity: "idle",
+  outcome: null,
+  connected: true,
+}));
+
+export const isOffline = ({ connected, outcome }: RefreshState): boolean =>
+  !connected || outcome?.kind === "unreachable";
+
+let running: Promise<UpdateOutcome> | null = null;
+
+/** Checks the city's server, and shows what it brings. Calls that overlap share one check. */
+export function refreshContent(): Promise<UpdateOutcome> {
+  running ??= refresh().finally(() => {
+    running = null;
+  });
+  return running;
+}
+
+async function refresh(): Promise<UpdateOutcome> {
+  useRefreshStore.setState({ activity: "checking" });
+  const outcome = await updateService.update(() =>
+    useRefreshStore.setState({ activity: "downloading" }),
+  );
+  await loadContent();
+  useRefreshStore.setState({ activity: "idle", outcome });
+  return outcome;
+}

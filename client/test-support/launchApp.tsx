@@ -1,0 +1,79 @@
+import { act, cleanup, fireEvent, render, screen } from "@testing-library/react-native";
+import React from "react";
+
+import { makePackage } from "../../test-support/packages";
+import { killProcess, phone, publish } from "./phone";
+
+/** Ends the app's process and forgets its modules, so that only the phone's state remains. */
+export function newProcess() {
+  cleanup();
+  killProcess();
+  jest.clearAllTimers();
+  jest.resetModules();
+  // The renderer stays, and works only with the React that it was loaded with.
+  jest.doMock("react", () => React);
+
+  const { AppState, Linking, PixelRatio } = require("react-native");
+  const { appState } = phone.listeners;
+  AppState.currentState = "active";
+  AppState.addEventListener = (_event, listener) => {
+    appState.add(listener);
+    return { remove: () => appState.delete(listener) };
+  };
+  Linking.getInitialURL = async () => phone.initialUrl;
+  Linking.addEventListener = () => ({ remove: () => {} });
+  PixelRatio.getFontScale = () => phone.fontScale;
+}
+
+/** Starts the whole app in a new process, as tapping its icon does, and waits until it is idle. */
+export async function launchApp() {
+  newProcess();
+  const App = require("../App").default;
+  render(<App />);
+  await settle();
+}
+
+/** Publishes the package, launches, and goes through first-run setup to Home. */
+export async function setUpApp(
+  content = makePackage(),
+  areaId = content.areas[0].id,
+  answer = /^(Later|あとで)$/,
+) {
+  publish(content);
+  await launchApp();
+  await type(screen.getByTestId("area-search"), content.areas.find(({ id }) => id === areaId).name);
+  await tap(screen.getByTestId(`area-${areaId}`));
+  await tap(screen.getByRole("button", { name: answer }));
+}
+
+/** Lets time pass, running whatever falls due. */
+export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+
+/** Lets pending work, effects and animations finish. It takes a second of the phone's time. */
+export async function settle() {
+  for (let round = 0; round < 5; round++) await wait(200);
+}
+
+export async function tap(element) {
+  fireEvent.press(element);
+  await settle();
+}
+
+export async function type(field, text) {
+  fireEvent.changeText(field, text);
+  await settle();
+}
+
+/** Leaves the app and comes back, at `time` if given. Timers sleep meanwhile. */
+export async function resumeApp(time = Date.now()) {
+  act(() => phone.listeners.appState.forEach((listener) => listener("background")));
+  jest.setSystemTime(new Date(time));
+  act(() => phone.listeners.appState.forEach((listener) => listener("active")));
+  await settle();
+}
+
+export async function setConnected(connected) {
+  phone.connected = connected;
+  act(() => phone.listeners.network.forEach((listener) => listener()));
+  await settle();
+}

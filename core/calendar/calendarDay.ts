@@ -1,0 +1,41 @@
+import type { AreaContent, ShownWasteType } from "../content/areaContent";
+import type { Notice } from "../content/types";
+import type { Day } from "../dates";
+
+/** All that the package says about one date in one area. */
+export interface CalendarDay {
+  date: Day;
+  /** When false, an empty `types` means "not known", never "no collection". */
+  published: boolean;
+  types: ShownWasteType[];
+  notes: string[];
+  holiday: boolean;
+  /** Whether a note other than a holiday's name explains the day. */
+  explained: boolean;
+  /** The schedule-change notices that name this date. */
+  changes: Notice[];
+}
+
+export function isPublished(content: AreaContent, date: Day): boolean {
+  return content.schedule !== null && date >= content.calendarFrom && date <= content.calendarTo;
+}
+
+export function typesOn(content: AreaContent, date: Day): ShownWasteType[] {
+  const ids = content.schedule?.[date];
+  return ids ? content.wasteTypes.filter((type) => ids.includes(type.id)) : [];
+}
+
+export function calendarDay(content: AreaContent, date: Day): CalendarDay {
+  const notes = content.dayNotes.filter((note) => note.date === date);
+  return {
+    date,
+    published: isPublished(content, date),
+    types: typesOn(content, date),
+    notes: [...new Set(notes.map((note) => note.text).filter(Boolean))],
+    holiday: notes.some((note) => note.holiday),
+    explained: notes.some((note) => !note.holiday && note.text),
+    changes: content.notices.filter(
+      (notice) => notice.category === "scheduleChange" && notice.affectedDates?.includes(date),
+    ),
+  };
+}

@@ -1,0 +1,63 @@
+import type { WallClock } from "../clock";
+import type { AreaContent, ShownWasteType } from "../content/areaContent";
+import type { WasteType } from "../content/types";
+import { addDays, type Day, type Time } from "../dates";
+import { isPublished, typesOn } from "./calendarDay";
+
+/** When a type next goes out in the resident's area, or why no date can be given. */
+export type NextCollection =
+  | { kind: "date"; date: Day; byBooking: boolean }
+  | { kind: "onRequest" | "notCollected" | "unpublished" };
+
+/** The types that have a date in this area. */
+export function datedTypes(content: AreaContent): ShownWasteType[] {
+  const ids = new Set(Object.values(content.schedule ?? {}).flat());
+  return content.wasteTypes.filter((type) => ids.has(type.id));
+}
+
+/** The types that have a deadline, a next date and an alert switch. */
+export function calendarTypes(content: AreaContent): ShownWasteType[] {
+  const dated = datedTypes(content);
+  return content.wasteTypes.filter(
+    (type) => (type.pickup ?? "scheduled") === "scheduled" || dated.includes(type),
+  );
+}
+
+export function deadlineOf(content: AreaContent, type: WasteType): Time | null {
+  return content.area?.deadlineTime || type.deadlineTime || null;
+}
+
+export function isPastDeadline(content: AreaContent, type: WasteType, time: Time): boolean {
+  const deadline = deadlineOf(content, type);
+  return deadline !== null && time > deadline;
+}
+
+/** Whether today had collections and it is too late for all of them. */
+export function isTodayOver(content: AreaContent, now: WallClock): boolean {
+  const types = typesOn(content, now.day);
+  return types.length > 0 && types.every((type) => isPastDeadline(content, type, now.time));
+}
+
+/**
+ * The first collection on or after `start`, of one type or of any. Before the published range
+ * there is no answer: an earlier one may exist that the package does not hold.
+ */
+export function firstCollectionFrom(content: AreaContent, start: Day, typeId?: string): Day | null {
+  if (!isPublished(content, start)) return null;
+  for (const date in content.schedule) {
+    if (date >= start && (!typeId || content.schedule[date]!.includes(typeId))) return date;
+  }
+  return null;
+}
+
+/** Today until the deadline passes, then the following date. */
+export function nextCollection(
+  content: AreaContent,
+  type: WasteType,
+  now: WallClock,
+): NextCollection {
+  const start = isPastDeadline(content, type, now.time) ? addDays(now.day, 1) : now.day;
+  const date = firstCollectionFrom(content, start, type.id);
+  if (date) return { kind: "date", date, byBooking: type.pickup === "onRequest" };
+  return { kind: !type.pickup || type.pickup === "scheduled" ? "unpublished" : type.pickup };
+}

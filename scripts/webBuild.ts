@@ -1,0 +1,63 @@
+import { createHash } from "node:crypto";
+import {
+  cpSync,
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  writeFileSync,
+} from "node:fs";
+import { join, resolve } from "node:path";
+
+import { CLIENT, ROOT, runExpo } from "./expo";
+
+/** GOMI_WEB_DIR lets two builds, and the tests of each, run side by side. */
+export const WEB_DIR = resolve(ROOT, process.env.GOMI_WEB_DIR ?? "dist/web");
+
+const STAMP_FILE = `${WEB_DIR}.stamp`;
+const NOT_SOURCE = /^(\.|node_modules$|dist$|android$|ios$|test-support$)|\.test\./;
+
+/** Builds the static site, unless the one that is there was built from the same sources. */
+export async function buildWeb(): Promise<void> {
+  const stamp = sourceStamp();
+  const isCurrent =
+    existsSync(WEB_DIR) && existsSync(STAMP_FILE) && readFileSync(STAMP_FILE, "utf8") === stamp;
+  if (isCurrent) return;
+
+  // Expo exports only into its own project.
+  mkdirSync(join(CLIENT, ".expo"), { recursive: true });
+  const exported = mkdtempSync(join(CLIENT, ".expo", "web-"));
+  try {
+    await runExpo(["export", "--platform", "web", "--output-dir", exported], {
+      EXPO_OFFLINE: "1",
+      NODE_ENV: "production",
+    });
+    rmSync(WEB_DIR, { recursive: true, force: true });
+    cpSync(exported, WEB_DIR, { recursive: true });
+    writeFileSync(STAMP_FILE, stamp);
+  } finally {
+    rmSync(exported, { recursive: true, force: true });
+  }
+}
+
+function sourceStamp(): string {
+  const hash = createHash("sha256").update(process.env.CONTENT_BASE_URL ?? "");
+  const files = [
+    join(ROOT, "package-lock.json"),
+    __filename,
+    ...sourcesIn(CLIENT),
+    ...sourcesIn(join(ROOT, "core")),
+  ];
+  for (const file of files.filter(existsSync)) hash.update(file).update(readFileSync(file));
+  return hash.digest("hex");
+}
+
+function sourcesIn(folder: string): string[] {
+  return readdirSync(folder, { withFileTypes: true })
+    .filter((entry) => !NOT_SOURCE.test(entry.name))
+    .flatMap((entry) =>
+      entry.isDirectory() ? sourcesIn(join(folder, entry.name)) : join(folder, entry.name),
+    );
+}
