@@ -1,17 +1,27 @@
-import { act, cleanup, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import React from "react";
 
 import { makePackage } from "../../test-support/packages";
 import { killProcess, phone, publish } from "./phone";
 
+let running;
+
 /** Ends the app's process and forgets its modules, so that only the phone's state remains. */
 export function newProcess() {
-  cleanup();
+  // The library's own cleanup is asynchronous, and would overlap the next launch.
+  running?.unmount();
+  running = undefined;
   killProcess();
   jest.clearAllTimers();
   jest.resetModules();
   // The renderer stays, and works only with the React that it was loaded with.
   jest.doMock("react", () => React);
+
+  // The stack navigator reads a deprecated export, which warns once in every process.
+  jest.doMock("react-native/Libraries/Utilities/warnOnce", () => ({
+    __esModule: true,
+    default: () => {},
+  }));
 
   const { AppState, Linking, PixelRatio } = require("react-native");
   const { appState } = phone.listeners;
@@ -29,7 +39,7 @@ export function newProcess() {
 export async function launchApp() {
   newProcess();
   const App = require("../App").default;
-  render(<App />);
+  running = render(<App />);
   await settle();
 }
 
@@ -47,7 +57,11 @@ export async function setUpApp(
 }
 
 /** Lets time pass, running whatever falls due. */
-export const wait = (ms) => act(() => jest.advanceTimersByTimeAsync(ms));
+export async function wait(ms) {
+  await act(async () => {
+    await jest.advanceTimersByTimeAsync(ms);
+  });
+}
 
 /** Lets pending work, effects and animations finish. It takes a second of the phone's time. */
 export async function settle() {
