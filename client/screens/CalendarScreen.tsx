@@ -1,17 +1,51 @@
-import type { ReactElement } from "react";
+import { useCallback, type ReactElement } from "react";
 
-import { Card } from "@/components/Card";
-import { TabHeader } from "@/components/Header";
+import { addDays, isDay, monthOf, type Day } from "@core/dates";
+
+import { CalendarBanners } from "@/components/calendar/CalendarBanners";
+import { CalendarHeader } from "@/components/calendar/CalendarHeader";
+import { PeriodView } from "@/components/calendar/PeriodView";
+import { TodayView } from "@/components/calendar/TodayView";
 import { ScrollScreen } from "@/components/Screen";
+import { SegmentedControl } from "@/components/SegmentedControl";
 import { useText } from "@/hooks/useText";
-import { commonText } from "@/locales/common";
+import { useToday } from "@/hooks/useWallClock";
+import { calendarText } from "@/locales/calendar";
+import { CALENDAR_VIEWS, type CalendarView, type ScreenProps } from "@/navigation/routes";
 
-export function CalendarScreen(): ReactElement {
-  const text = useText(commonText);
+export function CalendarScreen({ route, navigation }: ScreenProps<"Calendar">): ReactElement {
+  const text = useText(calendarText);
+  const today = useToday();
+  const params = route.params ?? {};
+  const date = isDay(params.date) ? params.date : today;
+  const isNear = date === today || date === addDays(today, 1);
+  const view = CALENDAR_VIEWS.find((name) => name === params.view) ?? (isNear ? "today" : "month");
+
+  const showDate = useCallback(
+    (chosen: Day | undefined) => navigation.setParams({ view, date: chosen }),
+    [navigation, view],
+  );
+
+  function showView(chosen: CalendarView): void {
+    // Week and Month keep each other's place. Passing through Today returns both to now.
+    navigation.setParams({ view: chosen, date: view === "today" ? undefined : params.date });
+  }
+
   return (
-    <ScrollScreen>
-      <Card testID="today-card" />
-      <TabHeader title={text.screens.Calendar} />
+    <ScrollScreen refreshable>
+      <CalendarHeader month={monthOf(view === "today" ? today : date)} />
+      <SegmentedControl
+        label={text.viewsLabel}
+        segments={CALENDAR_VIEWS.map((value) => ({
+          value,
+          label: text.views[value],
+          testID: `view-${value}`,
+        }))}
+        value={view}
+        onChange={showView}
+      />
+      <CalendarBanners />
+      {view === "today" ? <TodayView /> : <PeriodView unit={view} date={date} onDate={showDate} />}
     </ScrollScreen>
   );
 }

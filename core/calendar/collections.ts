@@ -32,9 +32,10 @@ export function isPastDeadline(content: AreaContent, type: WasteType, time: Time
   return deadline !== null && time > deadline;
 }
 
-/** Whether today had collections and it is too late for all of them. */
+/** Whether tomorrow now matters more: today's deadlines, or on a free day tomorrow's, have gone by. */
 export function isTodayOver(content: AreaContent, now: WallClock): boolean {
-  const types = typesOn(content, now.day);
+  const today = typesOn(content, now.day);
+  const types = today.length > 0 ? today : typesOn(content, addDays(now.day, 1));
   return types.length > 0 && types.every((type) => isPastDeadline(content, type, now.time));
 }
 

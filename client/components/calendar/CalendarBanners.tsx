@@ -1,0 +1,59 @@
+import type { ReactElement } from "react";
+
+import { bannerNotices } from "@core/calendar/bannerNotices";
+import { formatDay, formatTime } from "@core/calendar/format";
+
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useContent } from "@/hooks/useContent";
+import { usePullToRefresh } from "@/hooks/usePullToRefresh";
+import { useReadNoticeIds } from "@/hooks/useReadNoticeIds";
+import { useLanguage, useText } from "@/hooks/useText";
+import { useIsTravelling, useWallClock } from "@/hooks/useWallClock";
+import { calendarText } from "@/locales/calendar";
+import { commonText } from "@/locales/common";
+import { useRefreshStore } from "@/store/refreshStore";
+
+import { Banner } from "../Banner";
+
+/** What the resident should know before trusting the days below. */
+export function CalendarBanners(): ReactElement {
+  const text = useText(calendarText);
+  const { downloading } = useText(commonText);
+  const language = useLanguage();
+  const navigation = useAppNavigation();
+  const content = useContent();
+  const now = useWallClock();
+  const travelling = useIsTravelling();
+  const { onRefresh } = usePullToRefresh();
+  const isDownloading = useRefreshStore((state) => state.activity === "downloading");
+  const [notice, ...others] = bannerNotices(content.notices, useReadNoticeIds(), now.day);
+
+  return (
+    <>
+      {isDownloading && <Banner tone="info" icon="download-cloud" text={downloading} />}
+      {now.day > content.calendarTo && (
+        <Banner
+          icon="refresh-cw"
+          text={text.expired}
+          detail={text.expiredHint}
+          onPress={onRefresh}
+        />
+      )}
+      {travelling && (
+        <Banner
+          tone="info"
+          icon="globe"
+          text={text.cityClock(`${formatDay(now.day, language)} ${formatTime(now.time)}`)}
+        />
+      )}
+      {notice && (
+        <Banner
+          testID="change-banner"
+          text={notice.title}
+          detail={others.length > 0 ? text.more(others.length) : undefined}
+          onPress={() => navigation.navigate("Notice", { noticeId: notice.id })}
+        />
+      )}
+    </>
+  );
+}

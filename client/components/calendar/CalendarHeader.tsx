@@ -1,0 +1,61 @@
+import Ionicons from "@expo/vector-icons/Ionicons";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+
+import type { Month } from "@core/dates";
+
+import { MIN_TARGET, RADIUS } from "@/constants/layout";
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useContent } from "@/hooks/useContent";
+import { useLargeText } from "@/hooks/useLargeText";
+import { useText } from "@/hooks/useText";
+import { makeStyles, useColors } from "@/hooks/useTheme";
+import { commonText } from "@/locales/common";
+
+import { AppText } from "../AppText";
+import { IconButton } from "../IconButton";
+
+/** The resident's area, and the way to print or subscribe to its calendar. */
+export function CalendarHeader({ month }: { month: Month }): ReactElement {
+  const styles = useStyles();
+  const colors = useColors();
+  const { screens } = useText(commonText);
+  const navigation = useAppNavigation();
+  const largeText = useLargeText();
+  const { city, area } = useContent();
+  return (
+    <View style={styles.header}>
+      {!largeText && (
+        <View aria-hidden style={styles.logo}>
+          <Ionicons name="calendar" size={24} color={colors.onHero} />
+        </View>
+      )}
+      <View style={styles.names}>
+        <AppText variant="note" color="secondary">
+          {[...new Set([city?.name, area?.districtName])].filter(Boolean).join(" ")}
+        </AppText>
+        <AppText variant={largeText ? "section" : "title"} heading={1}>
+          {area?.name}
+        </AppText>
+      </View>
+      <IconButton
+        icon="share"
+        label={screens.Export}
+        onPress={() => navigation.navigate("Export", { month })}
+      />
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  header: { flexDirection: "row", alignItems: "center", gap: 12 },
+  logo: {
+    width: MIN_TARGET,
+    height: MIN_TARGET,
+    alignItems: "center",
+    justifyContent: "center",
+    borderRadius: RADIUS.button,
+    backgroundColor: colors.hero,
+  },
+  names: { flex: 1 },
+}));

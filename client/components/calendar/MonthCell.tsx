@@ -1,0 +1,124 @@
+import { memo, type ReactElement } from "react";
+import { Text, View } from "react-native";
+
+import { calendarDay } from "@core/calendar/calendarDay";
+import type { AreaContent } from "@core/content/areaContent";
+import { dayParts, type Day } from "@core/dates";
+import type { Language } from "@core/language";
+
+import { RADIUS, textSize } from "@/constants/layout";
+import { makeStyles, useColors } from "@/hooks/useTheme";
+import { calendarText, describeDay } from "@/locales/calendar";
+
+import { toggleProps } from "../toggleProps";
+import { Touchable } from "../Touchable";
+import { TypeDot } from "../TypeDot";
+import { dayColor } from "./dayColor";
+
+interface MonthCellProps {
+  date: Day;
+  content: AreaContent;
+  language: Language;
+  shortNames: Map<string, string>;
+  isToday: boolean;
+  selected: boolean;
+  /** When set, only this type is drawn. */
+  pickedTypeId: string | null;
+  onSelect: (date: Day) => void;
+}
+
+// A month draws up to 31 of these at once, so a cell is given its data and subscribes to nothing.
+export const MonthCell = memo(function MonthCell(props: MonthCellProps): ReactElement {
+  const { date, content, language, shortNames, isToday, selected, pickedTypeId, onSelect } = props;
+  const styles = useStyles();
+  const colors = useColors();
+  const text = calendarText[language];
+  const day = calendarDay(content, date);
+  const types = pickedTypeId ? day.types.filter(({ id }) => id === pickedTypeId) : day.types;
+  const names = types.map(({ id }) => shortNames.get(id));
+  const lines = names.length > 2 ? [names[0], `+${names.length - 1}`] : names;
+  const isPaused = day.published && day.explained && day.types.length === 0;
+  const isMarked = day.changes.length > 0 || (day.explained && !isPaused);
+  const numberColor = isToday
+    ? "onHero"
+    : day.published
+      ? dayColor(date, day.holiday)
+      : "secondary";
+
+  return (
+    <Touchable
+      testID={`day-${date}`}
+      aria-label={describeDay(day, language, isToday ? text.today : undefined)}
+      {...toggleProps(selected)}
+      style={[
+        styles.cell,
+        !day.published && styles.unpublished,
+        pickedTypeId !== null && types.length > 0 && styles.picked,
+        selected && styles.selected,
+      ]}
+      onPress={() => onSelect(date)}
+    >
+      <Text
+        style={[
+          styles.number,
+          isToday && styles.today,
+          !day.published && styles.faint,
+          { color: colors[numberColor] },
+        ]}
+      >
+        {dayParts(date).date}
+      </Text>
+      <View style={styles.dots}>
+        {types.map((type) => (
+          <TypeDot key={type.id} color={type.colorHex} />
+        ))}
+      </View>
+      <Text style={styles.names}>{isPaused ? text.cellPaused : lines.join("\n")}</Text>
+      {isMarked && <Text style={styles.mark}>!</Text>}
+    </Touchable>
+  );
+});
+
+const useStyles = makeStyles((colors) => ({
+  cell: {
+    flex: 1,
+    alignItems: "center",
+    gap: 1,
+    minHeight: 60,
+    paddingVertical: 2,
+    borderRadius: RADIUS.button,
+  },
+  unpublished: { backgroundColor: colors.track },
+  picked: { backgroundColor: colors.accentTint },
+  selected: { boxShadow: `inset 0 0 0 2px ${colors.accent}` },
+  number: { ...textSize(15, 26), minWidth: 26, fontWeight: "700", textAlign: "center" },
+  faint: { fontWeight: "400" },
+  today: { overflow: "hidden", borderRadius: 13, backgroundColor: colors.hero },
+  dots: {
+    flexDirection: "row",
+    flexWrap: "wrap",
+    justifyContent: "center",
+    gap: 1,
+    maxWidth: "100%",
+  },
+  names: {
+    ...textSize(10, 13),
+    maxWidth: "100%",
+    color: colors.secondary,
+    fontWeight: "600",
+    textAlign: "center",
+  },
+  mark: {
+    ...textSize(10, 13),
+    position: "absolute",
+    top: 0,
+    right: 0,
+    minWidth: 13,
+    overflow: "hidden",
+    borderRadius: 7,
+    color: colors.warningTint,
+    backgroundColor: colors.warning,
+    fontWeight: "800",
+    textAlign: "center",
+  },
+}));

@@ -1,0 +1,108 @@
+import { useMemo, useState, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { datedTypes } from "@core/calendar/collections";
+import { formatDay } from "@core/calendar/format";
+import { monthGrid, periodStart, weekFrom } from "@core/calendar/periods";
+import { shortNames } from "@core/calendar/shortNames";
+import { monthOf, type Day } from "@core/dates";
+
+import { useContent } from "@/hooks/useContent";
+import { useLanguage, useText } from "@/hooks/useText";
+import { useToday } from "@/hooks/useWallClock";
+import { calendarText } from "@/locales/calendar";
+import { collectionText } from "@/locales/collection";
+
+import { AppText } from "../AppText";
+import { Card } from "../Card";
+import { Chip } from "../Chip";
+import { TypeRow } from "../TypeRow";
+import { DayCard } from "./DayCard";
+import { dayColor } from "./dayColor";
+import { MonthCell } from "./MonthCell";
+
+interface MonthViewProps {
+  selected: Day;
+  onSelect: (date: Day) => void;
+}
+
+export function MonthView({ selected, onSelect }: MonthViewProps): ReactElement {
+  const text = useText(calendarText);
+  const { listSeparator } = useText(collectionText);
+  const language = useLanguage();
+  const content = useContent();
+  const today = useToday();
+  const [pickedId, setPickedId] = useState<string | null>(null);
+  const types = useMemo(() => datedTypes(content), [content]);
+  const names = useMemo(() => shortNames(types), [types]);
+
+  const weeks = monthGrid(monthOf(selected));
+  const picked = types.find(({ id }) => id === pickedId);
+  const pickedDates = weeks
+    .flat()
+    .flatMap((date) =>
+      date && picked && content.schedule?.[date]?.includes(picked.id)
+        ? formatDay(date, language)
+        : [],
+    );
+
+  return (
+    <>
+      <Card style={styles.grid}>
+        <View aria-hidden style={styles.week}>
+          {weekFrom(periodStart("week", today)).map((date) => (
+            <AppText key={date} variant="tiny" color={dayColor(date)} style={styles.weekday}>
+              {formatDay(date, language, "weekday")}
+            </AppText>
+          ))}
+        </View>
+        {weeks.map((week, row) => (
+          <View key={row} style={styles.week}>
+            {week.map((date, column) =>
+              date ? (
+                <MonthCell
+                  key={column}
+                  date={date}
+                  content={content}
+                  language={language}
+                  shortNames={names}
+                  isToday={date === today}
+                  selected={date === selected}
+                  pickedTypeId={picked?.id ?? null}
+                  onSelect={onSelect}
+                />
+              ) : (
+                <View key={column} style={styles.blank} />
+              ),
+            )}
+          </View>
+        ))}
+      </Card>
+      <DayCard testID="selected-day" date={selected} />
+      <View role="group" aria-label={text.legend} style={styles.legend}>
+        {types.map(({ id, name, colorHex }) => (
+          <Chip
+            key={id}
+            label={name}
+            dotColor={colorHex}
+            selected={id === pickedId}
+            onPress={() => setPickedId(id === pickedId ? null : id)}
+          />
+        ))}
+      </View>
+      {picked && (
+        <Card testID="picked-type">
+          <TypeRow type={picked} detail={pickedDates.join(listSeparator) || text.noneThisMonth} />
+        </Card>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { gap: 1, paddingHorizontal: 4, paddingVertical: 8 },
+  week: { flexDirection: "row", gap: 1 },
+  weekday: { flex: 1, paddingVertical: 4, textAlign: "center" },
+  blank: { flex: 1 },
+  legend: { flexDirection: "row", flexWrap: "wrap", columnGap: 8, marginVertical: -4 },
+});
