@@ -1,3 +1,7 @@
+import { runScript } from "./run";
 import { buildWeb, WEB_DIR } from "./webBuild";
 
-void buildWeb().then(() => console.error(`The site is in ${WEB_DIR}`));
+runScript(async () => {
+  await buildWeb();
+  console.error(`The site is in ${WEB_DIR}`);
+});

@@ -16,14 +16,14 @@ import { CLIENT, ROOT, runExpo } from "./expo";
 /** GOMI_WEB_DIR lets two builds, and the tests of each, run side by side. */
 export const WEB_DIR = resolve(ROOT, process.env.GOMI_WEB_DIR ?? "dist/web");
 
-const STAMP_FILE = `${WEB_DIR}.stamp`;
 const NOT_SOURCE = /^(\.|node_modules$|dist$|android$|ios$|test-support$)|\.test\./;
 
 /** Builds the static site, unless the one that is there was built from the same sources. */
-export async function buildWeb(): Promise<void> {
+export async function buildWeb(webDir = WEB_DIR): Promise<void> {
+  const stampFile = `${webDir}.stamp`;
   const stamp = sourceStamp();
   const isCurrent =
-    existsSync(WEB_DIR) && existsSync(STAMP_FILE) && readFileSync(STAMP_FILE, "utf8") === stamp;
+    existsSync(webDir) && existsSync(stampFile) && readFileSync(stampFile, "utf8") === stamp;
   if (isCurrent) return;
 
   // Expo exports only into its own project.
@@ -34,9 +34,9 @@ export async function buildWeb(): Promise<void> {
       EXPO_OFFLINE: "1",
       NODE_ENV: "production",
     });
-    rmSync(WEB_DIR, { recursive: true, force: true });
-    cpSync(exported, WEB_DIR, { recursive: true });
-    writeFileSync(STAMP_FILE, stamp);
+    rmSync(webDir, { recursive: true, force: true });
+    cpSync(exported, webDir, { recursive: true });
+    writeFileSync(stampFile, stamp);
   } finally {
     rmSync(exported, { recursive: true, force: true });
   }
