@@ -11,7 +11,7 @@ export default async function globalSetup() {
   await buildWeb();
   const folder = mkdtempSync(join(tmpdir(), "gomi-sample-"));
   const script = `require("./sample-city/buildSample.ts").buildSample(${JSON.stringify(folder)}, "${TODAY}")`;
-  execFileSync(process.execPath, ["--require", "tsx/cjs", "--eval", script], { stdio: "inherit" });
+  execFileSync(process.execPath, ["--import", "tsx", "--eval", script], { stdio: "inherit" });
   process.env.GOMI_SAMPLE_DIR = folder;
   return () => rmSync(folder, { recursive: true });
 }
