@@ -37,7 +37,9 @@ export function loadContent(): Promise<void> {
     const shown = useContentStore.getState();
     // What is on screen outlives a storage fault, but never stands in for another area.
     const stillRight =
-      shown.loaded && shown.areaId === areaId && (!stored || stored.copyName === shown.copyName);
+      shown.copyName !== null &&
+      shown.areaId === areaId &&
+      (!stored || stored.copyName === shown.copyName);
     if (stillRight) return;
     useContentStore.setState({
       loaded: true,

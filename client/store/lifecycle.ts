@@ -5,7 +5,7 @@ import { networkService } from "@/services/networkService";
 import { loadContent } from "./contentStore";
 import { followDevice } from "./deviceStore";
 import { loadRecords, retryUnsavedRecords } from "./recordsStore";
-import { refreshContent, useRefreshStore } from "./refreshStore";
+import { refreshAfresh, refreshContent, useRefreshStore } from "./refreshStore";
 
 /** Reads what the first screen needs. Resolves to whether the records could be read. */
 export async function loadStoredState(): Promise<boolean> {
@@ -31,12 +31,12 @@ export function keepCurrent(): () => void {
     stopClock();
     stopClock = followDevice();
     retryUnsavedRecords();
-    void refreshContent();
+    void refreshAfresh();
   });
   const stopNetwork = networkService.watch((connected) => {
     const reconnected = connected && !useRefreshStore.getState().connected;
     useRefreshStore.setState({ connected });
-    if (reconnected) void refreshContent();
+    if (reconnected) void refreshAfresh();
   });
   return () => {
     stopClock();

@@ -16,6 +16,13 @@ export const usePartsStore = create<LoadedParts>(() => ({}));
 
 const requested = new Map<PartName, string>();
 
+// With no copy in use, as during a rebuild, what was read before may be the very thing at fault.
+useContentStore.subscribe(({ copyName }, before) => {
+  if (copyName !== null || before.copyName === null) return;
+  requested.clear();
+  usePartsStore.setState({}, true);
+});
+
 export async function loadPart(name: PartName): Promise<void> {
   const { copyName } = useContentStore.getState();
   if (!copyName || requested.get(name) === copyName) return;

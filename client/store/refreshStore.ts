@@ -32,6 +32,12 @@ export function refreshContent(): Promise<UpdateOutcome> {
   return running;
 }
 
+/** For when something has changed: a check that began before it may be about to fail. */
+export async function refreshAfresh(): Promise<UpdateOutcome> {
+  if (running) await running;
+  return refreshContent();
+}
+
 async function refresh(): Promise<UpdateOutcome> {
   useRefreshStore.setState({ activity: "checking" });
   const outcome = await updateService.update(() =>

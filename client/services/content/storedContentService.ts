@@ -67,6 +67,8 @@ export const storedContentService = {
         await removeAllBut(copies).catch(ignoreFailure);
         throw error;
       }
+      // A name comes round again once the folder has been emptied.
+      damaged.delete(copy.name);
       await removeAllBut([copy]).catch(ignoreFailure);
     }),
 };

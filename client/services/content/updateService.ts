@@ -31,7 +31,9 @@ export const updateService = {
     const published = readVersionFile(versionFile.text);
     if (published === null) return unreachable({ kind: "notJson" });
 
-    const held = await storedContentService.version(source.id).catch(() => null);
+    const held = await storedContentService.version(source.id).catch(() => undefined);
+    // Without knowing what is held, an older package could replace a newer one.
+    if (held === undefined) return { kind: "notSaved" };
     const isNews = (version: number): boolean => held === null || version > held;
     if (!isNews(published)) return { kind: "upToDate" };
 
