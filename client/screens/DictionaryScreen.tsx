@@ -1,15 +1,111 @@
-import type { ReactElement } from "react";
+import { useMemo, useRef, useState, type ReactElement } from "react";
 
+import { goesIn } from "@core/content/itemTypes";
+import { buildDictionaryIndex } from "@core/search/dictionary";
+import { groupItems } from "@core/search/dictionary/browse";
+
+import { BrowseList } from "@/components/dictionary/BrowseList";
+import { SearchResults } from "@/components/dictionary/SearchResults";
+import { TypeFilter } from "@/components/dictionary/TypeFilter";
+import { LoadingState } from "@/components/EmptyState";
 import { TabHeader } from "@/components/Header";
-import { ScrollScreen } from "@/components/Screen";
-import { useText } from "@/hooks/useText";
+import { NoContent } from "@/components/NoContent";
+import { Column, Screen } from "@/components/Screen";
+import { SearchField } from "@/components/SearchField";
+import { useBuiltInSlices } from "@/hooks/useBuiltInSlices";
+import { useContent } from "@/hooks/useContent";
+import { useDebouncedQuery } from "@/hooks/useDebouncedQuery";
+import { useLargeText } from "@/hooks/useLargeText";
+import { usePart } from "@/hooks/usePart";
+import { useLanguage, useText } from "@/hooks/useText";
 import { commonText } from "@/locales/common";
+import { dictionaryText } from "@/locales/dictionary";
+import type { ScreenProps } from "@/navigation/routes";
+import { rememberSearch } from "@/store/dictionaryActions";
 
-export function DictionaryScreen(): ReactElement {
-  const text = useText(commonText);
+export function DictionaryScreen({ route }: ScreenProps<"Dictionary">): ReactElement {
+  const linked = typeof route.params?.q === "string" ? route.params.q : "";
+  // A link starts a new search, without the filter of the last.
+  return <Dictionary key={linked} linkedQuery={linked} />;
+}
+
+function Dictionary({ linkedQuery }: { linkedQuery: string }): ReactElement {
+  const text = useText(dictionaryText);
+  const { screens } = useText(commonText);
+  const language = useLanguage();
+  const largeText = useLargeText();
+  const { wasteTypes } = useContent();
+  const items = usePart("items");
+  const index = useBuiltInSlices(items, buildDictionaryIndex);
+  const groups = useMemo(() => items && groupItems(items, language), [items, language]);
+  const usedTypes = useMemo(
+    () => wasteTypes.filter((type) => items?.some((item) => goesIn(item, type.id))),
+    [wasteTypes, items],
+  );
+
+  const [query, onTyped] = useDebouncedQuery(linkedQuery);
+  const [field, setField] = useState({ key: 0, text: linkedQuery });
+  // The search key can be pressed before `query` has caught up.
+  const typed = useRef(linkedQuery);
+  const [chosenTypeId, setChosenTypeId] = useState<string>();
+  // An update can remove the chosen type.
+  const wasteTypeId = usedTypes.find((type) => type.id === chosenTypeId)?.id;
+
+  function search(next: string): void {
+    typed.current = next;
+    onTyped(next);
+  }
+
+  function fillField(next: string): void {
+    setField(({ key }) => ({ key: key + 1, text: next }));
+    search(next);
+  }
+
+  function renderList(): ReactElement | null {
+    if (items === null) return null;
+    if (!query && groups)
+      return (
+        <BrowseList
+          key={wasteTypeId}
+          groups={groups}
+          wasteTypeId={wasteTypeId}
+          onSearch={fillField}
+        />
+      );
+    if (!index) return <LoadingState />;
+    return (
+      <SearchResults
+        key={`${wasteTypeId}/${query}`}
+        index={index}
+        query={query}
+        wasteTypeId={wasteTypeId}
+        onShowAllTypes={() => setChosenTypeId(undefined)}
+      />
+    );
+  }
+
   return (
-    <ScrollScreen>
-      <TabHeader title={text.screens.Dictionary} />
-    </ScrollScreen>
+    <Screen>
+      <Column>
+        <TabHeader
+          title={screens.Dictionary}
+          subtitle={items?.length && !largeText ? text.itemCount(items.length) : undefined}
+        />
+        <SearchField
+          key={field.key}
+          testID="dictionary-search"
+          label={text.search}
+          placeholder={text.placeholder}
+          initialText={field.text}
+          onTyped={search}
+          onSubmit={() => rememberSearch(typed.current.trim())}
+        />
+        {usedTypes.length > 1 && (
+          <TypeFilter types={usedTypes} selectedId={wasteTypeId} onSelect={setChosenTypeId} />
+        )}
+        {items === null && <NoContent />}
+      </Column>
+      {renderList()}
+    </Screen>
   );
 }

@@ -1,15 +1,98 @@
 import type { ReactElement } from "react";
 
-import { TabHeader } from "@/components/Header";
-import { ScrollScreen } from "@/components/Screen";
-import { useText } from "@/hooks/useText";
-import { commonText } from "@/locales/common";
+import { typeIdsOf } from "@core/content/itemTypes";
+import { localize } from "@core/content/localize";
+import type { Item } from "@core/content/types";
 
-export function ItemScreen(): ReactElement {
-  const text = useText(commonText);
+import { AppText } from "@/components/AppText";
+import { Banner } from "@/components/Banner";
+import { Card } from "@/components/Card";
+import { FavoriteStar } from "@/components/dictionary/FavoriteStar";
+import { isOffSchedule, ItemTypeCard } from "@/components/dictionary/ItemTypeCard";
+import { LoadingState } from "@/components/EmptyState";
+import { GoneScreen } from "@/components/GoneScreen";
+import { DetailHeader } from "@/components/Header";
+import { NoContent } from "@/components/NoContent";
+import { RichText } from "@/components/RichText";
+import { ScrollScreen } from "@/components/Screen";
+import { Section } from "@/components/Section";
+import { useWasteTypes } from "@/hooks/useContent";
+import { usePart } from "@/hooks/usePart";
+import { useLanguage, useText } from "@/hooks/useText";
+import { collectionText } from "@/locales/collection";
+import { commonText } from "@/locales/common";
+import { dictionaryText } from "@/locales/dictionary";
+import type { ScreenProps } from "@/navigation/routes";
+
+/** Cities list dozens of aliases, down to misspellings. The first few confirm the item. */
+const MAX_ALIASES = 8;
+
+export function ItemScreen({ route }: ScreenProps<"Item">): ReactElement {
+  const { screens } = useText(commonText);
+  const items = usePart("items");
+  if (!items)
+    return (
+      <ScrollScreen>
+        <DetailHeader title={screens.Item} />
+        {items === null ? <NoContent /> : <LoadingState />}
+      </ScrollScreen>
+    );
+  const item = items.find(({ id }) => id === route.params?.itemId);
+  return item ? <ItemDetail original={item} /> : <GoneScreen title={screens.Item} />;
+}
+
+function ItemDetail({ original }: { original: Item }): ReactElement {
+  const text = useText(dictionaryText);
+  const { listSeparator } = useText(collectionText);
+  const item = localize(original, useLanguage());
+  const types = useWasteTypes(typeIdsOf(item));
+  const [usualType] = types;
+  // An item with no words of its own goes out like the rest of its type.
+  const typeHowTo = usualType && !isOffSchedule(usualType) ? usualType.howToPutOut : "";
+
   return (
     <ScrollScreen>
-      <TabHeader title={text.screens.Item} />
+      <DetailHeader
+        title={item.name}
+        subtitle={item.name === original.name ? undefined : original.name}
+        action={<FavoriteStar bordered itemId={item.id} name={item.name} />}
+      />
+      {types.length > 1 ? (
+        // The instructions say which of the types applies, so they come first.
+        <>
+          <Banner tone="info" text={text.severalTypes} />
+          <Prose title={text.instructions} text={item.instructions} />
+          <Section title={text.wasteType}>
+            {types.map((type) => (
+              <ItemTypeCard key={type.id} type={type} />
+            ))}
+          </Section>
+        </>
+      ) : (
+        <>
+          {usualType && <ItemTypeCard type={usualType} />}
+          <Prose title={text.instructions} text={item.instructions || typeHowTo} />
+        </>
+      )}
+      <Prose title={text.precautions} text={item.precautions} />
+      {item.aliases.length > 0 && (
+        <Section title={text.aliases}>
+          <AppText color="secondary">
+            {item.aliases.slice(0, MAX_ALIASES).join(listSeparator)}
+          </AppText>
+        </Section>
+      )}
     </ScrollScreen>
+  );
+}
+
+function Prose({ title, text }: { title: string; text: string | null }): ReactElement | null {
+  if (!text) return null;
+  return (
+    <Section title={title}>
+      <Card>
+        <RichText text={text} />
+      </Card>
+    </Section>
   );
 }

@@ -1,4 +1,4 @@
-import type { Item } from "../../content/types";
+import { goesIn } from "../../content/itemTypes";
 import { normalize } from "../normalize";
 import { readRomaji } from "../romaji";
 import { Findings, type Match, TIER } from "./findings";
@@ -87,12 +87,6 @@ function chooseSubject(index: DictionaryIndex, query: string): string {
     sameWords(index, subject).length > 0 ||
     (dropped === 0 && soundAlikes(index, subject).length > 0);
   return subjects.slice(0, -1).find(isListed) ?? subjects[subjects.length - 1] ?? "";
-}
-
-function goesIn(item: Item, wasteTypeId: string): boolean {
-  return (
-    item.wasteTypeId === wasteTypeId || (item.otherWasteTypeIds?.includes(wasteTypeId) ?? false)
-  );
 }
 
 function toHit({ readings }: DictionaryIndex, { term, rank, needles }: Match): DictionaryHit {

@@ -1,0 +1,82 @@
+import { useCallback, useMemo, type ReactElement } from "react";
+
+import {
+  searchDictionary,
+  type DictionaryHit,
+  type DictionaryIndex,
+} from "@core/search/dictionary";
+
+import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useText } from "@/hooks/useText";
+import { dictionaryText } from "@/locales/dictionary";
+import { rememberSearch } from "@/store/dictionaryActions";
+
+import { Button } from "../Button";
+import { EmptyState } from "../EmptyState";
+import { ItemList, type ItemRow } from "./ItemList";
+
+interface SearchResultsProps {
+  index: DictionaryIndex;
+  query: string;
+  wasteTypeId: string | undefined;
+  onShowAllTypes: () => void;
+}
+
+/** No question is longer, and the text becomes part of a URL. */
+const MAX_FAQ_QUERY_LENGTH = 200;
+
+const rowOf = (hit: DictionaryHit): ItemRow => ({ key: `hit/${hit.item.id}`, item: hit.item, hit });
+
+/** Results, then guesses. With guesses alone, the no-results message still stands above them. */
+export function SearchResults(props: SearchResultsProps): ReactElement {
+  const { index, query, wasteTypeId } = props;
+  const text = useText(dictionaryText);
+  const { results, similar } = useMemo(
+    () => searchDictionary(index, query, { wasteTypeId }),
+    [index, query, wasteTypeId],
+  );
+  const remember = useCallback(() => rememberSearch(query), [query]);
+  const rows: ItemRow[] = [
+    ...results.map(rowOf),
+    ...(similar.length > 0 ? [{ key: "similar", heading: text.similar }] : []),
+    ...similar.map(rowOf),
+  ];
+  return (
+    <ItemList
+      data={rows}
+      onOpen={remember}
+      ListHeaderComponent={results.length === 0 ? <NoMatch {...props} /> : null}
+    />
+  );
+}
+
+function NoMatch({ index, query, wasteTypeId, onShowAllTypes }: SearchResultsProps): ReactElement {
+  const text = useText(dictionaryText);
+  const navigation = useAppNavigation();
+  // A forgotten filter must not pass for a gap in the dictionary.
+  const hiddenCount = useMemo(
+    () => (wasteTypeId === undefined ? 0 : searchDictionary(index, query).results.length),
+    [index, query, wasteTypeId],
+  );
+  return (
+    <EmptyState icon="search" title={text.noMatch}>
+      {hiddenCount > 0 && (
+        <Button label={text.inOtherTypes(hiddenCount)} onPress={onShowAllTypes} />
+      )}
+      <Button
+        kind="secondary"
+        icon="help-circle"
+        label={text.checkFaq}
+        onPress={() =>
+          navigation.navigate("Faq", { q: [...query].slice(0, MAX_FAQ_QUERY_LENGTH).join("") })
+        }
+      />
+      <Button
+        kind="secondary"
+        icon="book-open"
+        label={text.openGuide}
+        onPress={() => navigation.navigate("GuideTab", { screen: "Guide", pop: true })}
+      />
+    </EmptyState>
+  );
+}
