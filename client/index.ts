@@ -1,5 +1,7 @@
 import { registerRootComponent } from "expo";
 
 import App from "./App";
+import { defineAlertHandlers } from "./store/alertEntry";
 
+defineAlertHandlers();
 registerRootComponent(App);

@@ -37,6 +37,10 @@ jest.mock("expo-print", () => ({
   },
 }));
 jest.mock("expo-sharing", () => ({ shareAsync: async (uri) => mockPhone.shared.push(uri) }));
+jest.mock("expo-notifications", () => require("./fakeNotifications").fakeNotifications());
+jest.mock("expo-task-manager", () => require("./fakeNotifications").fakeTaskManager);
+jest.mock("expo-background-task", () => require("./fakeNotifications").fakeBackgroundTask);
+jest.mock("expo-intent-launcher", () => require("./fakeNotifications").fakeIntentLauncher);
 jest.mock("expo-font", () => ({ isLoaded: () => true, loadAsync: async () => {} }));
 // FlashList's own Jest setup names an export that this version lacks.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {

@@ -1,0 +1,7 @@
+import type { BackgroundTaskService } from "./backgroundTaskService.types";
+
+/** Nothing runs once a page is closed. */
+export const backgroundTaskService: BackgroundTaskService = {
+  define: () => {},
+  register: async () => {},
+};

@@ -1,0 +1,1 @@
+export { localPushService as pushService } from "./localPushService";
