@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 
 import type { ColorName } from "@/constants/colors";
 import { RADIUS } from "@/constants/layout";
+import { useLargeText } from "@/hooks/useLargeText";
 import { useColors } from "@/hooks/useTheme";
 
 import { AppText } from "./AppText";
@@ -33,11 +34,12 @@ export function Banner({
   testID,
 }: BannerProps): ReactElement {
   const colors = useColors();
+  const largeText = useLargeText();
   const look = TONES[tone];
   const frame = { testID, style: [styles.banner, { backgroundColor: colors[look.fill] }] };
   const body = (
     <>
-      <Icon name={icon ?? look.icon} size={18} color={look.ink} />
+      {!largeText && <Icon name={icon ?? look.icon} size={18} color={look.ink} />}
       <View style={styles.texts}>
         <AppText variant="label" color={look.ink}>
           {text}

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useLargeText } from "@/hooks/useLargeText";
 import { useText } from "@/hooks/useText";
 import { commonText } from "@/locales/common";
 
@@ -37,11 +38,13 @@ function Header({
   variant,
   leading,
 }: HeaderProps & { variant: "tabTitle" | "title"; leading?: ReactNode }): ReactElement {
+  // At full size a large title would break inside its words.
+  const largeText = useLargeText();
   return (
     <View style={styles.header}>
       {leading}
       <View style={styles.titles}>
-        <AppText variant={variant} heading={1}>
+        <AppText variant={largeText ? "section" : variant} heading={1}>
           {title}
         </AppText>
         {!!subtitle && (

@@ -46,16 +46,18 @@ const DARK: Colors = {
 export const COLORS = { light: LIGHT, dark: DARK };
 export type Scheme = keyof typeof COLORS;
 
-/** The luminance at which black and white contrast equally with a colour, by WCAG's formula. */
-const EVEN_CONTRAST = 0.179;
+/** Above this luminance, white falls below the 3:1 that WCAG asks of an icon. */
+const TOO_LIGHT_FOR_WHITE = 0.3;
 
-/** Black or white, whichever stands out more on a `#RRGGBB` colour of the city's. */
+/** Black or white, for an icon on a `#RRGGBB` colour of the city's. */
 export function inkOn(colorHex: string): string {
   const [red = 0, green = 0, blue = 0] = [1, 3, 5].map((at) => {
     const channel = parseInt(colorHex.slice(at, at + 2), 16) / 255;
     return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;
   });
-  return 0.2126 * red + 0.7152 * green + 0.0722 * blue > EVEN_CONTRAST ? "#000000" : "#FFFFFF";
+  return 0.2126 * red + 0.7152 * green + 0.0722 * blue > TOO_LIGHT_FOR_WHITE
+    ? "#000000"
+    : "#FFFFFF";
 }
 
 /** A `#RRGGBB` colour of the city's, faint enough to carry neutral text in either theme. */

@@ -1,7 +1,7 @@
 import type { Catalogue } from "@core/language";
 
 const en = {
-  search: "Search by town or reading",
+  search: "Search towns",
   areaCount: (count: number) => (count === 1 ? "1 area" : `${count} areas`),
   otherDistrict: "Other areas",
   current: "Your area",
@@ -14,7 +14,7 @@ const en = {
 };
 
 const ja: typeof en = {
-  search: "町名やよみがなで検索",
+  search: "町名で検索",
   areaCount: (count) => `${count}地区`,
   otherDistrict: "その他の地区",
   current: "設定中の地区",

@@ -1,4 +1,5 @@
-import { useCallback, type ReactElement } from "react";
+import { useCallback, useRef, type ReactElement } from "react";
+import type { ScrollView } from "react-native";
 
 import { addDays, isDay, monthOf, type Day } from "@core/dates";
 
@@ -8,6 +9,7 @@ import { PeriodView } from "@/components/calendar/PeriodView";
 import { TodayView } from "@/components/calendar/TodayView";
 import { ScrollScreen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
+import { useReducedMotion } from "@/hooks/useReducedMotion";
 import { useText } from "@/hooks/useText";
 import { useToday } from "@/hooks/useWallClock";
 import { calendarText } from "@/locales/calendar";
@@ -16,6 +18,8 @@ import { CALENDAR_VIEWS, type CalendarView, type ScreenProps } from "@/navigatio
 export function CalendarScreen({ route, navigation }: ScreenProps<"Calendar">): ReactElement {
   const text = useText(calendarText);
   const today = useToday();
+  const animated = !useReducedMotion();
+  const scroller = useRef<ScrollView>(null);
   const params = route.params ?? {};
   const date = isDay(params.date) ? params.date : today;
   const isNear = date === today || date === addDays(today, 1);
@@ -26,13 +30,22 @@ export function CalendarScreen({ route, navigation }: ScreenProps<"Calendar">): 
     [navigation, view],
   );
 
+  const selectDay = useCallback(
+    (chosen: Day) => {
+      showDate(chosen);
+      // The day's card is the last thing on the screen, and on a small phone it is below the fold.
+      requestAnimationFrame(() => scroller.current?.scrollToEnd({ animated }));
+    },
+    [showDate, animated],
+  );
+
   function showView(chosen: CalendarView): void {
     // Week and Month keep each other's place. Passing through Today returns both to now.
     navigation.setParams({ view: chosen, date: view === "today" ? undefined : params.date });
   }
 
   return (
-    <ScrollScreen refreshable>
+    <ScrollScreen ref={scroller} refreshable>
       <CalendarHeader month={monthOf(view === "today" ? today : date)} />
       <SegmentedControl
         label={text.viewsLabel}
@@ -45,7 +58,11 @@ export function CalendarScreen({ route, navigation }: ScreenProps<"Calendar">): 
         onChange={showView}
       />
       <CalendarBanners />
-      {view === "today" ? <TodayView /> : <PeriodView unit={view} date={date} onDate={showDate} />}
+      {view === "today" ? (
+        <TodayView />
+      ) : (
+        <PeriodView unit={view} date={date} onDate={showDate} onSelect={selectDay} />
+      )}
     </ScrollScreen>
   );
 }

@@ -18,7 +18,7 @@ const ROOMY_LINES = 5;
 const STYLE = `
 @page { size: A4; margin: 12mm }
 * { box-sizing: border-box; print-color-adjust: exact; -webkit-print-color-adjust: exact }
-body { margin: 0; color: #000; background: #fff; font: 9.5pt/1.3 sans-serif; overflow-wrap: anywhere }
+body { margin: 0 1pt; color: #000; background: #fff; font: 9.5pt/1.3 sans-serif; overflow-wrap: anywhere }
 section + section { break-before: page }
 header { display: flex; justify-content: space-between; align-items: baseline; gap: 8mm; margin-bottom: 3mm }
 h1 { margin: 0; font-size: 22pt; white-space: nowrap }

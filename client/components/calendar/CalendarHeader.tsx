@@ -32,7 +32,7 @@ export function CalendarHeader({ month }: { month: Month }): ReactElement {
       )}
       <View style={styles.names}>
         <AppText variant="note" color="secondary">
-          {[...new Set([city?.name, area?.districtName])].filter(Boolean).join(" ")}
+          {[...new Set([!largeText && city?.name, area?.districtName])].filter(Boolean).join(" ")}
         </AppText>
         <AppText variant={largeText ? "section" : "title"} heading={1}>
           {area?.name}

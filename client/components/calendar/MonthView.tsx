@@ -78,12 +78,12 @@ export function MonthView({ selected, onSelect }: MonthViewProps): ReactElement 
           </View>
         ))}
       </Card>
-      <DayCard testID="selected-day" date={selected} />
       <View role="group" aria-label={text.legend} style={styles.legend}>
-        {types.map(({ id, name, colorHex }) => (
+        {types.map(({ id, name, shortName, colorHex }) => (
           <Chip
             key={id}
-            label={name}
+            label={shortName || name}
+            aria-label={name}
             dotColor={colorHex}
             selected={id === pickedId}
             onPress={() => setPickedId(id === pickedId ? null : id)}
@@ -95,6 +95,7 @@ export function MonthView({ selected, onSelect }: MonthViewProps): ReactElement 
           <TypeRow type={picked} detail={pickedDates.join(listSeparator) || text.noneThisMonth} />
         </Card>
       )}
+      <DayCard testID="selected-day" date={selected} />
     </>
   );
 }

@@ -24,6 +24,8 @@ interface PeriodViewProps {
   date: Day;
   /** `undefined` follows today. */
   onDate: (date: Day | undefined) => void;
+  /** A day of the month grid was tapped. */
+  onSelect: (date: Day) => void;
 }
 
 // Browsers would otherwise take a sideways drag as scrolling or as selecting text.
@@ -32,7 +34,7 @@ const SWIPEABLE = Platform.select({
 });
 
 /** The week or the month around a date, with arrows and swipes that stop at the published range. */
-export function PeriodView({ unit, date, onDate }: PeriodViewProps): ReactElement {
+export function PeriodView({ unit, date, onDate, onSelect }: PeriodViewProps): ReactElement {
   const text = useText(calendarText);
   const language = useLanguage();
   const content = useContent();
@@ -89,7 +91,7 @@ export function PeriodView({ unit, date, onDate }: PeriodViewProps): ReactElemen
         />
       </View>
       {unit === "month" && !largeText ? (
-        <MonthView selected={date} onSelect={onDate} />
+        <MonthView selected={date} onSelect={onSelect} />
       ) : (
         <DayList
           dates={unit === "week" ? weekFrom(start) : eachDay(start, lastDayOf(monthOf(start)))}
