@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { useDeferredValue, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { calendarTypes, isTodayOver, nextCollection } from "@core/calendar/collections";
@@ -15,23 +15,14 @@ import { Section } from "../Section";
 import { TypeRow } from "../TypeRow";
 import { DayCard } from "./DayCard";
 
+const NO_DATE = Number.MAX_VALUE;
+
 export function TodayView(): ReactElement {
   const text = useText(calendarText);
-  const content = useContent();
   const now = useWallClock();
-  const describeNext = useNextCollectionText();
-  const todayIsOver = isTodayOver(content, now);
-
-  const upcoming = calendarTypes(content)
-    .map((type) => {
-      const next = nextCollection(content, type, now);
-      return {
-        type,
-        wait: next.kind === "date" ? daysBetween(now.day, next.date) : Number.MAX_VALUE,
-      };
-    })
-    .sort((a, b) => a.wait - b.wait);
-
+  const todayIsOver = isTodayOver(useContent(), now);
+  // The two cards are what people came for, so the list below them waits a frame.
+  const cardsAreDrawn = useDeferredValue(true, false);
   return (
     <>
       <DayCard testID="today-card" name={text.today} date={now.day} hero={!todayIsOver} />
@@ -41,16 +32,34 @@ export function TodayView(): ReactElement {
         date={addDays(now.day, 1)}
         hero={todayIsOver}
       />
-      {upcoming.some(({ wait }) => wait < Number.MAX_VALUE) && (
-        <Section title={text.upcoming}>
-          <Card testID="next-collections" style={styles.upcoming}>
-            {upcoming.map(({ type }) => (
-              <TypeRow key={type.id} type={type} size="small" detail={describeNext(type).text} />
-            ))}
-          </Card>
-        </Section>
-      )}
+      {cardsAreDrawn && <NextCollections />}
     </>
+  );
+}
+
+/** Every scheduled type's next date, soonest first. */
+function NextCollections(): ReactElement | null {
+  const text = useText(calendarText);
+  const content = useContent();
+  const now = useWallClock();
+  const describeNext = useNextCollectionText();
+
+  const upcoming = calendarTypes(content)
+    .map((type) => {
+      const next = nextCollection(content, type, now);
+      return { type, wait: next.kind === "date" ? daysBetween(now.day, next.date) : NO_DATE };
+    })
+    .sort((a, b) => a.wait - b.wait);
+  if (upcoming.every(({ wait }) => wait === NO_DATE)) return null;
+
+  return (
+    <Section title={text.upcoming}>
+      <Card testID="next-collections" style={styles.upcoming}>
+        {upcoming.map(({ type }) => (
+          <TypeRow key={type.id} type={type} size="small" detail={describeNext(type).text} />
+        ))}
+      </Card>
+    </Section>
   );
 }
 
