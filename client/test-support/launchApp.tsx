@@ -12,7 +12,10 @@ export function newProcess() {
   running?.unmount();
   running = undefined;
   killProcess();
+  // Clearing the timers also resets the fake clock to the machine's.
+  const now = Date.now();
   jest.clearAllTimers();
+  jest.setSystemTime(now);
   jest.resetModules();
   // The renderer stays, and works only with the React that it was loaded with.
   jest.doMock("react", () => React);
