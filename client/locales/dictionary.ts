@@ -6,7 +6,7 @@ const grouped = (count: number): string => String(count).replace(/\B(?=(\d{3})+$
 const en = {
   itemCount: (count: number) => (count === 1 ? "1 item" : `${grouped(count)} items`),
   search: "Search for an item",
-  placeholder: "What are you throwing away?",
+  placeholder: "Item name",
   favourites: "Favourites",
   favourite: (name: string) => `Favourite: ${name}`,
   recent: "Recent searches",
@@ -51,7 +51,7 @@ const ja: typeof en = {
   inOtherTypes: (count) => `ほかの種類の${grouped(count)}件を表示`,
   noItems: "品目はまだ掲載されていません",
   wasteType: "ごみの種類",
-  severalTypes: "大きさや材質、状態によって種類が変わります。",
+  severalTypes: "大きさや材質などで種類が変わります",
   deadline: (time) => `${time}までに出してください`,
   howToApply: "申込み方法",
   whatToDo: "処分の方法",

@@ -1,4 +1,5 @@
 import { useCallback, useMemo, type ReactElement } from "react";
+import { StyleSheet, View } from "react-native";
 
 import {
   searchDictionary,
@@ -11,7 +12,9 @@ import { useText } from "@/hooks/useText";
 import { dictionaryText } from "@/locales/dictionary";
 import { rememberSearch } from "@/store/dictionaryActions";
 
+import { AppText } from "../AppText";
 import { Button } from "../Button";
+import { Chip } from "../Chip";
 import { EmptyState } from "../EmptyState";
 import { ItemList, type ItemRow } from "./ItemList";
 
@@ -45,12 +48,25 @@ export function SearchResults(props: SearchResultsProps): ReactElement {
     <ItemList
       data={rows}
       onOpen={remember}
-      ListHeaderComponent={results.length === 0 ? <NoMatch {...props} /> : null}
+      ListHeaderComponent={
+        results.length === 0 ? <NoMatch {...props} compact={similar.length > 0} /> : null
+      }
     />
   );
 }
 
-function NoMatch({ index, query, wasteTypeId, onShowAllTypes }: SearchResultsProps): ReactElement {
+interface NoMatchProps extends SearchResultsProps {
+  /** Leaves room for the guesses above an open keyboard. */
+  compact: boolean;
+}
+
+function NoMatch({
+  index,
+  query,
+  wasteTypeId,
+  onShowAllTypes,
+  compact,
+}: NoMatchProps): ReactElement {
   const text = useText(dictionaryText);
   const navigation = useAppNavigation();
   // A forgotten filter must not pass for a gap in the dictionary.
@@ -58,25 +74,39 @@ function NoMatch({ index, query, wasteTypeId, onShowAllTypes }: SearchResultsPro
     () => (wasteTypeId === undefined ? 0 : searchDictionary(index, query).results.length),
     [index, query, wasteTypeId],
   );
+  const askFaq = (): void =>
+    navigation.navigate("Faq", { q: [...query].slice(0, MAX_FAQ_QUERY_LENGTH).join("") });
+  const openGuide = (): void => navigation.navigate("GuideTab", { screen: "Guide", pop: true });
+  const showAll = hiddenCount > 0 && (
+    <Button label={text.inOtherTypes(hiddenCount)} onPress={onShowAllTypes} />
+  );
+
+  if (compact)
+    return (
+      <View style={styles.compact}>
+        <AppText variant="label" color="secondary" aria-live="polite">
+          {text.noMatch}
+        </AppText>
+        <View style={styles.chips}>
+          <Chip label={text.checkFaq} onPress={askFaq} />
+          <Chip label={text.openGuide} onPress={openGuide} />
+        </View>
+        {showAll}
+      </View>
+    );
   return (
     <EmptyState icon="search" title={text.noMatch}>
-      {hiddenCount > 0 && (
-        <Button label={text.inOtherTypes(hiddenCount)} onPress={onShowAllTypes} />
-      )}
-      <Button
-        kind="secondary"
-        icon="help-circle"
-        label={text.checkFaq}
-        onPress={() =>
-          navigation.navigate("Faq", { q: [...query].slice(0, MAX_FAQ_QUERY_LENGTH).join("") })
-        }
-      />
-      <Button
-        kind="secondary"
-        icon="book-open"
-        label={text.openGuide}
-        onPress={() => navigation.navigate("GuideTab", { screen: "Guide", pop: true })}
-      />
+      <View style={styles.buttons}>
+        {showAll}
+        <Button kind="secondary" icon="help-circle" label={text.checkFaq} onPress={askFaq} />
+        <Button kind="secondary" icon="book-open" label={text.openGuide} onPress={openGuide} />
+      </View>
     </EmptyState>
   );
 }
+
+const styles = StyleSheet.create({
+  compact: { gap: 4, paddingTop: 8 },
+  chips: { flexDirection: "row", flexWrap: "wrap", columnGap: 8 },
+  buttons: { gap: 8, maxWidth: "100%" },
+});
