@@ -46,11 +46,11 @@ test("acceptance 12: a package with an unknown area is rejected and the version 
   faulty.collectionDays.push({ areaId: "nowhere", date: TODAY, wasteTypeIds: ["cans"] });
   publish(faulty);
 
-  await resumeApp();
-  expect(runningStores().useRefreshStore.getState().outcome).toMatchObject({
-    kind: "rejected",
-    problem: { code: "unknownArea", found: "nowhere" },
-  });
+  await tap(screen.getByTestId("tab-more"));
+  await tap(button(/^Settings/));
+  await tap(button("Check for updates"));
+  expect(screen.getAllByText(/was not used\. No area has this id.*"nowhere"/)).not.toEqual([]);
+  expect(screen.getByText(/Version 1\b/)).toBeOnTheScreen();
   expect(screen.queryByTestId("offline-bar")).toBeNull();
   expect(versionInUse()).toBe(1);
 
