@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from "react";
+import { Fragment, useMemo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { localize } from "@core/content/localize";
@@ -38,8 +38,15 @@ function MatchedItem({ item }: { item: Item }): ReactElement {
         onPress={() => navigation.navigate("Item", { itemId: item.id })}
       >
         <View style={styles.types}>
-          {types.map((type) => (
-            <TypeChip key={type.id} type={type} />
+          {types.map((type, position) => (
+            <Fragment key={type.id}>
+              {position > 0 && (
+                <AppText variant="note" color="secondary">
+                  {text.or}
+                </AppText>
+              )}
+              <TypeChip type={type} />
+            </Fragment>
           ))}
         </View>
       </ListCard>
@@ -49,5 +56,5 @@ function MatchedItem({ item }: { item: Item }): ReactElement {
 
 const styles = StyleSheet.create({
   match: { paddingTop: 8, paddingBottom: 8 },
-  types: { flexDirection: "row", flexWrap: "wrap", gap: 4, paddingTop: 2 },
+  types: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 4, paddingTop: 2 },
 });
