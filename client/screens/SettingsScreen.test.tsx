@@ -13,14 +13,6 @@ jest.mock("react-native/Libraries/Utilities/Platform", () => {
 });
 afterEach(() => (mockAndroid = false));
 
-// A launch clears the timers, which takes the clock back to the moment they were installed.
-beforeEach(() => {
-  jest.useFakeTimers({
-    now: Date.now(),
-    doNotFake: ["nextTick", "queueMicrotask", "setImmediate"],
-  });
-});
-
 const ALLOW = "Allow notifications";
 const OFF = "Notifications are off for this app";
 const button = (name) => screen.getByRole("button", { name });

@@ -1,7 +1,7 @@
 import { act, screen, within } from "@testing-library/react-native";
 
 import { TODAY, TOMORROW, makeNotice, makePackage } from "../../test-support/packages";
-import { at, bodiesFor, pinClock } from "../test-support/alertProcess";
+import { at, bodiesFor } from "../test-support/alertProcess";
 import {
   app,
   deliveredAlerts,
@@ -11,8 +11,6 @@ import {
 } from "../test-support/fakeNotifications";
 import { launchApp, settle, setUpApp, tap } from "../test-support/launchApp";
 import { killProcess, publish } from "../test-support/phone";
-
-beforeEach(pinClock);
 
 const currentRoute = () => require("@/navigation/navigationRef").navigationRef.getCurrentRoute();
 

@@ -10,14 +10,6 @@ export const bodiesFor = (date) =>
     .filter(({ id }) => id.endsWith(date))
     .map(({ body }) => body);
 
-/** Makes this the time to which `newProcess`, in clearing the timers, winds the clock back. */
-export function pinClock() {
-  jest.useFakeTimers({
-    now: Date.now(),
-    doNotFake: ["nextTick", "queueMicrotask", "setImmediate"],
-  });
-}
-
 /** Launches all of the app but its screens, which is many times quicker. */
 export async function launchAlerts() {
   const now = Date.now();
