@@ -65,12 +65,13 @@ export function printPages(
 
   function cell(date: Day | null): string {
     if (!date) return `<td class="blank"></td>`;
-    const { published, types, notes, holiday, changes } = calendarDay(content, date);
+    const { published, types, notes, holiday, explained, changes } = calendarDay(content, date);
     const tone =
       holiday || weekdayOf(date) === 0 ? "restday" : weekdayOf(date) === 6 ? "saturday" : "";
     const remarks = [
       ...notes,
-      ...changes.map((notice) => `※ ${notice.title}`),
+      // A note already says what the notice would, and a cell has little room.
+      ...(explained ? [] : changes.map((notice) => `※ ${notice.title}`)),
       ...(published ? [] : [words.unpublished]),
     ];
     return [
