@@ -48,3 +48,10 @@ export function wholeWordCost(term: Term, rivals: Term[]): number {
   }
   return ROLE_COST[term.role] + ownName / (ROLE_COST.compound + 2);
 }
+
+/**
+ * The cost of a name without its brackets. It follows an alias that its item also bears in its
+ * name, and beats any other: カセットコンロ is the stove, though its canister lists the word too.
+ */
+export const OWN_TITLE_COST =
+  ROLE_COST.alias + (ROLE_COST.compound + 0.5) / (ROLE_COST.compound + 2);

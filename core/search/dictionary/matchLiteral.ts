@@ -1,6 +1,6 @@
 import { type Findings, ROLE_COST, TIER } from "./findings";
 import { innerKey, soundKey, withoutPunctuation } from "./fold";
-import { sameWords, wholeWordCost } from "./lookup";
+import { OWN_TITLE_COST, sameWords, wholeWordCost } from "./lookup";
 import type { DictionaryIndex, Term } from "./types";
 
 /** Nothing longer is a head word. */
@@ -39,6 +39,9 @@ export function matchLiteral(index: DictionaryIndex, found: Findings, typed: str
   const isListed = exact.length > 0 || heads.some((term) => term.role !== "compound");
   for (const term of heads) {
     if (isListed && term.role === "compound") continue;
-    found.add(term, "exact", TIER.headWord, ROLE_COST[term.role], [typed, term.text]);
+    const marks = [typed, term.text];
+    if (term.role === "title" && term.text === typed)
+      found.add(term, "exact", TIER.exact, OWN_TITLE_COST, marks);
+    else found.add(term, "exact", TIER.headWord, ROLE_COST[term.role], marks);
   }
 }

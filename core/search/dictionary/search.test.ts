@@ -82,6 +82,16 @@ test("names the alias that matched, as the city wrote it", () => {
   expect(hitsIn(index, "かさ")[0].matchedAlias).toBeUndefined();
 });
 
+test("a name without its brackets beats another item's alias, but not a whole name", () => {
+  const stoves = [
+    item("ガスボンベ", "がすぼんべ", "", { aliases: ["カセットコンロ"] }),
+    item("カセットコンロ(卓上)", "かせっとこんろたくじょう"),
+    item("カセットコンロ", "かせっとこんろ"),
+  ];
+  const found = hitsIn(build(stoves), "カセットコンロ").map((hit) => hit.item);
+  expect(found).toEqual([...stoves].reverse());
+});
+
 test("filters on every type of an item", () => {
   const ids = (wasteTypeId) => hitsIn(index, "かさ", { wasteTypeId }).map((hit) => hit.item.id);
   expect(ids("metal")).toEqual(["傘", "傘立て"]);
@@ -165,6 +175,7 @@ describeWithRealData("Kawasaki", () => {
     const city = build(JSON.parse(readRealData("kawasaki", "content", "package.json")).items);
     const first = (query) => hitsIn(city, query)[0].item.name;
     expect(first("ペットボトル")).toBe("飲料用のペットボトル");
+    expect(first("カセットコンロ")).toMatch(/^カセットコンロ/);
     expect(first("傘")).toBe("かさ");
     expect(first("鍋")).toMatch(/^なべ\(/);
     expect(first("電池")).toMatch(/^乾?電池\(/);
