@@ -10,7 +10,7 @@ import { useContentStore } from "./contentStore";
 import { useDeviceStore } from "./deviceStore";
 import { onResume } from "./lifecycle";
 import { useRecordsStore } from "./recordsStore";
-import { refreshContent } from "./refreshStore";
+import { refreshAfresh } from "./refreshStore";
 
 interface Destinations {
   openDay(date: Day): void;
@@ -37,7 +37,7 @@ export function keepAlertsCurrent({ openDay, openNotices }: Destinations): () =>
     notificationService.onTap(openDay),
     pushService.onUrgentNotice((event) => {
       if (event === "opened") openNotices();
-      void refreshContent();
+      void refreshAfresh();
     }),
     followPushSetting(),
   ];
