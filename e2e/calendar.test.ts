@@ -120,3 +120,12 @@ for (const [locale, largeText] of [
     });
   });
 }
+
+test("a tab that was left is out of the keyboard's reach", async ({ app, page }) => {
+  await app.setUp();
+  for (const tab of ["dictionary", "guide", "more", "home"]) {
+    await page.getByTestId(`tab-${tab}`).click();
+    await expect(page.getByRole("heading", { level: 1 })).toBeVisible();
+    await app.expectAccessible();
+  }
+});

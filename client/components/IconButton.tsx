@@ -7,7 +7,8 @@ import { Icon, type IconName } from "./Icon";
 import { Touchable, type TouchableProps } from "./Touchable";
 
 interface IconButtonProps extends TouchableProps {
-  icon: IconName;
+  /** A Feather icon, or any other. */
+  icon: IconName | ReactElement;
   label: string;
   /** Without the border, for use inside a field or a card. */
   bare?: boolean;
@@ -21,7 +22,7 @@ export function IconButton({ icon, label, bare, style, ...rest }: IconButtonProp
       style={[styles.button, !bare && styles.bordered, style]}
       {...rest}
     >
-      <Icon name={icon} color={bare ? "muted" : "text"} />
+      {typeof icon === "string" ? <Icon name={icon} color={bare ? "muted" : "text"} /> : icon}
     </Touchable>
   );
 }

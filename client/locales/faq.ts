@@ -7,7 +7,6 @@ const en = {
   answerCount: (count: number) =>
     count === 1 ? "1 answer" : `${count.toLocaleString("en")} answers, best first`,
   inDictionary: "In the dictionary",
-  or: "or",
   linkedItems: "Related items",
   noAnswer: "No matching question",
   noAnswerHint: "Try other words, or ask the city.",
@@ -24,7 +23,6 @@ const ja: typeof en = {
   otherCategory: "その他",
   answerCount: (count) => `${count.toLocaleString("ja")}件の回答${count > 1 ? "（近い順）" : ""}`,
   inDictionary: "分別辞典から",
-  or: "または",
   linkedItems: "関連する品目",
   noAnswer: "該当する質問がありません",
   noAnswerHint: "別の言葉で探すか、市にお問い合わせください。",

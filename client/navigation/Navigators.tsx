@@ -3,11 +3,12 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
+  useIsFocused,
   type NavigationContainerRef,
   type ParamListBase,
 } from "@react-navigation/native";
 import { useContext, type ComponentProps, type ReactElement, type Ref } from "react";
-import { StyleSheet } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import { OfflineBar } from "@/components/OfflineBar";
@@ -39,6 +40,7 @@ export function TabsNavigator({ atHome }: { atHome: boolean }): ReactElement {
     >
       <Tabs.Navigator
         screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => <InertUnlessFocused>{children}</InertUnlessFocused>}
         tabBar={(props) => <TabBar {...props} />}
       >
         {TAB_NAMES.map((name) => (
@@ -57,6 +59,16 @@ export function SetupNavigator(): ReactElement {
       </Container>
       <OfflineBar />
     </SafeAreaView>
+  );
+}
+
+/** A browser keeps a hidden tab in the page, where the keyboard could still reach it. */
+function InertUnlessFocused({ children }: { children: ReactElement }): ReactElement {
+  const inert = !useIsFocused();
+  return (
+    <View style={styles.fill} {...(Platform.OS === "web" && { inert })}>
+      {children}
+    </View>
   );
 }
 

@@ -6,14 +6,13 @@ import type { Item } from "@core/content/types";
 
 import { AppText } from "@/components/AppText";
 import { Banner } from "@/components/Banner";
-import { Card } from "@/components/Card";
 import { FavoriteStar } from "@/components/dictionary/FavoriteStar";
 import { isOffSchedule, ItemTypeCard } from "@/components/dictionary/ItemTypeCard";
 import { LoadingState } from "@/components/EmptyState";
 import { GoneScreen } from "@/components/GoneScreen";
 import { DetailHeader } from "@/components/Header";
 import { NoContent } from "@/components/NoContent";
-import { RichText } from "@/components/RichText";
+import { Prose } from "@/components/Prose";
 import { ScrollScreen } from "@/components/Screen";
 import { Section } from "@/components/Section";
 import { useWasteTypes } from "@/hooks/useContent";
@@ -83,16 +82,5 @@ function ItemDetail({ original }: { original: Item }): ReactElement {
         </Section>
       )}
     </ScrollScreen>
-  );
-}
-
-function Prose({ title, text }: { title: string; text: string | null }): ReactElement | null {
-  if (!text) return null;
-  return (
-    <Section title={title}>
-      <Card>
-        <RichText text={text} />
-      </Card>
-    </Section>
   );
 }

@@ -9,9 +9,8 @@ import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { GoneScreen } from "@/components/GoneScreen";
 import { DetailHeader } from "@/components/Header";
-import { RichText } from "@/components/RichText";
+import { Prose } from "@/components/Prose";
 import { ScrollScreen } from "@/components/Screen";
-import { Section } from "@/components/Section";
 import { TypeTile } from "@/components/TypeTile";
 import { useContent } from "@/hooks/useContent";
 import { useNextCollectionText } from "@/hooks/useNextCollectionText";
@@ -61,17 +60,6 @@ function NextCollection({ type }: { type: ShownWasteType }): ReactElement {
         )}
       </View>
     </Card>
-  );
-}
-
-function Prose({ title, text }: { title: string; text: string }): ReactElement | null {
-  if (text.trim() === "") return null;
-  return (
-    <Section title={title}>
-      <Card>
-        <RichText text={text} />
-      </Card>
-    </Section>
   );
 }
 

@@ -2,15 +2,14 @@ import Ionicons from "@expo/vector-icons/Ionicons";
 import type { ReactElement } from "react";
 import { View } from "react-native";
 
-import { MIN_TARGET, RADIUS } from "@/constants/layout";
 import { useText } from "@/hooks/useText";
-import { makeStyles, useColors } from "@/hooks/useTheme";
+import { useColors } from "@/hooks/useTheme";
 import { dictionaryText } from "@/locales/dictionary";
 import { toggleFavorite } from "@/store/dictionaryActions";
 import { useRecordsStore } from "@/store/recordsStore";
 
+import { IconButton } from "../IconButton";
 import { toggleProps } from "../toggleProps";
-import { Touchable } from "../Touchable";
 
 interface FavoriteStarProps {
   itemId: string;
@@ -20,36 +19,26 @@ interface FavoriteStarProps {
 }
 
 export function FavoriteStar({ itemId, name, bordered }: FavoriteStarProps): ReactElement {
-  const styles = useStyles();
   const colors = useColors();
   const text = useText(dictionaryText);
   const starred = useRecordsStore(({ favorites }) =>
     favorites.some((favorite) => favorite.itemId === itemId),
   );
   return (
-    <Touchable
-      aria-label={text.favourite(name)}
+    <IconButton
+      icon={
+        <View aria-hidden>
+          <Ionicons
+            name={starred ? "star" : "star-outline"}
+            size={24}
+            color={starred ? colors.warning : colors.muted}
+          />
+        </View>
+      }
+      label={text.favourite(name)}
+      bare={!bordered}
       {...toggleProps(starred)}
-      style={[styles.button, bordered && styles.bordered]}
       onPress={() => toggleFavorite(itemId)}
-    >
-      <View aria-hidden>
-        <Ionicons
-          name={starred ? "star" : "star-outline"}
-          size={24}
-          color={starred ? colors.warning : colors.muted}
-        />
-      </View>
-    </Touchable>
+    />
   );
 }
-
-const useStyles = makeStyles((colors) => ({
-  button: { width: MIN_TARGET, height: MIN_TARGET, alignItems: "center", justifyContent: "center" },
-  bordered: {
-    borderRadius: RADIUS.button,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-}));
