@@ -22,11 +22,16 @@ export function useAppLifecycle(onDrawn: () => void): void {
   useEffect(() => {
     if (!loaded) return;
     let stop: (() => void) | undefined;
-    const timer = setTimeout(() => {
-      stop = keepCurrent();
-      onDrawn();
+    let timer: ReturnType<typeof setTimeout> | undefined;
+    // A timer alone can run before the first frame is painted, and hold it back.
+    const frame = requestAnimationFrame(() => {
+      timer = setTimeout(() => {
+        stop = keepCurrent();
+        onDrawn();
+      });
     });
     return () => {
+      cancelAnimationFrame(frame);
       clearTimeout(timer);
       stop?.();
     };
