@@ -17,6 +17,7 @@ export function List<Row>(props: ListProps<Row>): ReactElement {
     <View style={styles.frame}>
       <FlashList
         contentContainerStyle={styles.content}
+        automaticallyAdjustKeyboardInsets
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={UNPINNED}

@@ -5,6 +5,7 @@ import { useContentStore } from "@/store/contentStore";
 import { keepCurrent } from "@/store/lifecycle";
 import { useRecordsStatus } from "@/store/recordsStore";
 
+import { afterPaint } from "./afterPaint";
 import { useLanguage } from "./useText";
 
 /** Starts all that can wait for the first screen, once that is drawn. */
@@ -22,17 +23,12 @@ export function useAppLifecycle(onDrawn: () => void): void {
   useEffect(() => {
     if (!loaded) return;
     let stop: (() => void) | undefined;
-    let timer: ReturnType<typeof setTimeout> | undefined;
-    // A timer alone can run before the first frame is painted, and hold it back.
-    const frame = requestAnimationFrame(() => {
-      timer = setTimeout(() => {
-        stop = keepCurrent();
-        onDrawn();
-      });
+    const cancel = afterPaint(() => {
+      stop = keepCurrent();
+      onDrawn();
     });
     return () => {
-      cancelAnimationFrame(frame);
-      clearTimeout(timer);
+      cancel();
       stop?.();
     };
   }, [loaded, onDrawn]);

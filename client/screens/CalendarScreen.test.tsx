@@ -122,3 +122,29 @@ test("a deep link opens the calendar on its day", async () => {
   await launchApp();
   expect(byId("selected-day")).toHaveTextContent(/Thu, Feb 4.*Burnable/);
 });
+
+test("a day that a link opened does not outlive that day", async () => {
+  await setUpApp();
+  phone.initialUrl = `gomi-calendar://?date=${TOMORROW}`;
+  await launchApp();
+  await resumeApp("2027-01-11T07:00:00+09:00");
+  expect(byId("today-card")).toHaveTextContent(/Mon, Jan 11/);
+});
+
+test("a type's days in a month that is only partly published are not called none", async () => {
+  await setUpApp(makePackage({ calendarTo: "2027-02-02" }));
+  await tap(byId("view-month"));
+  await tap(byId("next-period"));
+  await tap(within(screen.getByLabelText("Pick out a type's days")).getByLabelText("Cans"));
+  expect(byId("picked-type")).toHaveTextContent(/Schedule not yet published/);
+});
+
+test("a dated type that needs a booking says so in the week", async () => {
+  await setUpApp(
+    makePackage({
+      collectionDays: [{ areaId: "north-1", date: TOMORROW, wasteTypeIds: ["bulky"] }],
+    }),
+  );
+  await tap(byId("view-week"));
+  expect(byId(`day-${TOMORROW}`)).toHaveTextContent(/Bulky \(by booking only\)/);
+});

@@ -9,39 +9,41 @@ import { PeriodView } from "@/components/calendar/PeriodView";
 import { TodayView } from "@/components/calendar/TodayView";
 import { ScrollScreen } from "@/components/Screen";
 import { SegmentedControl } from "@/components/SegmentedControl";
+import { afterPaint } from "@/hooks/afterPaint";
+import { useCalendarPlace } from "@/hooks/useCalendarPlace";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
 import { useText } from "@/hooks/useText";
 import { useToday } from "@/hooks/useWallClock";
 import { calendarText } from "@/locales/calendar";
 import { CALENDAR_VIEWS, type CalendarView, type ScreenProps } from "@/navigation/routes";
 
-export function CalendarScreen({ route, navigation }: ScreenProps<"Calendar">): ReactElement {
+export function CalendarScreen(props: ScreenProps<"Calendar">): ReactElement {
   const text = useText(calendarText);
   const today = useToday();
   const animated = !useReducedMotion();
   const scroller = useRef<ScrollView>(null);
-  const params = route.params ?? {};
-  const date = isDay(params.date) ? params.date : today;
+  const [place, setPlace] = useCalendarPlace(props);
+  const date = isDay(place.date) ? place.date : today;
   const isNear = date === today || date === addDays(today, 1);
-  const view = CALENDAR_VIEWS.find((name) => name === params.view) ?? (isNear ? "today" : "month");
+  const view = CALENDAR_VIEWS.find((name) => name === place.view) ?? (isNear ? "today" : "month");
 
   const showDate = useCallback(
-    (chosen: Day | undefined) => navigation.setParams({ view, date: chosen }),
-    [navigation, view],
+    (chosen: Day | undefined) => setPlace({ view, date: chosen }),
+    [setPlace, view],
   );
 
   const selectDay = useCallback(
     (chosen: Day) => {
       showDate(chosen);
       // The day's card is the last thing on the screen, and on a small phone it is below the fold.
-      requestAnimationFrame(() => scroller.current?.scrollToEnd({ animated }));
+      afterPaint(() => scroller.current?.scrollToEnd({ animated }));
     },
     [showDate, animated],
   );
 
   function showView(chosen: CalendarView): void {
     // Week and Month keep each other's place. Passing through Today returns both to now.
-    navigation.setParams({ view: chosen, date: view === "today" ? undefined : params.date });
+    setPlace({ view: chosen, date: view === "today" ? undefined : place.date });
   }
 
   return (

@@ -37,7 +37,7 @@ async function setSwitch(name, on) {
 
 async function pickTime(label, hours, minutes, answer = "Done") {
   await tap(button(new RegExp(`^${label} time`)));
-  const timestamp = new Date(2024, 0, 10, hours, minutes).getTime();
+  const timestamp = Date.UTC(2024, 0, 10, hours, minutes);
   fireEvent(screen.UNSAFE_getByType("RNDateTimePicker"), "change", { nativeEvent: { timestamp } });
   await tap(screen.getByText(answer));
 }

@@ -125,6 +125,13 @@ test("alerts follow the permission, and the plan is listed either way", async ()
   expect([useAlertsStore.getState().upcoming.length, pendingAlerts().length]).toEqual([60, 0]);
 });
 
+test("a refused prompt counts as denied, though Android would allow another", async () => {
+  const { askPermission, useAlertsStore } = await setUpAlerts(makePackage(), "notAsked");
+  system().answer = "notAsked";
+  await askPermission();
+  expect(useAlertsStore.getState().permission).toBe("denied");
+});
+
 test("on Android, a muted channel counts as denied", async () => {
   const { useAlertsStore } = await setUpAlerts();
   require("react-native").Platform.OS = "android";

@@ -45,6 +45,8 @@ export function rescheduleAlerts(): Promise<void> {
 export async function askPermission(): Promise<void> {
   await prepareChannel();
   await notificationService.ask().catch(() => {});
+  const answer = await notificationService.permission().catch(() => null);
+  updateRecords(() => ({ promptRefused: answer === "canAsk" }));
   await rescheduleAlerts();
 }
 
@@ -82,7 +84,8 @@ const prepareChannel = (): Promise<void> =>
 async function readPermission(): Promise<void> {
   await prepareChannel();
   const permission = await notificationService.permission().catch(() => null);
-  if (permission) useAlertsStore.setState({ permission });
+  const refused = permission === "canAsk" && useRecordsStore.getState().promptRefused;
+  if (permission) useAlertsStore.setState({ permission: refused ? "denied" : permission });
 }
 
 function rememberTypes(): void {

@@ -53,6 +53,8 @@ const recordsSchema = v.object({
   settings: v.fallback(v.nullable(settingsSchema), null),
   /** `null` follows the device. */
   language: v.fallback(v.nullable(v.picklist(LANGUAGES)), null),
+  /** Android still allows a second prompt after a refusal, and so does not report the first. */
+  promptRefused: v.fallback(v.boolean(), false),
   favorites: v.optional(listOf(favoriteSchema), []),
   readNotices: v.optional(listOf(readNoticeSchema), []),
   scheduledAlerts: v.optional(listOf(scheduledAlertSchema), []),
@@ -61,12 +63,12 @@ const recordsSchema = v.object({
 
 export type Records = v.InferOutput<typeof recordsSchema>;
 export type UserSettings = v.InferOutput<typeof settingsSchema>;
-export type Favorite = v.InferOutput<typeof favoriteSchema>;
 export type ScheduledAlert = v.InferOutput<typeof scheduledAlertSchema>;
 
 export const NO_RECORDS: Records = {
   settings: null,
   language: null,
+  promptRefused: false,
   favorites: [],
   readNotices: [],
   scheduledAlerts: [],

@@ -79,7 +79,7 @@ test("short names never make two types look alike", () => {
     "燃やす",
     "プラスチック容器",
     "プラスチック製品",
-    "ペット",
+    "ペット…",
   ]);
 });
 

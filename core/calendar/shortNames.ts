@@ -22,5 +22,8 @@ function clip(name: string): string {
   const fitting = [...name].filter(
     (character) => (width += character > "\u00ff" ? 2 : 1) <= MAX_WIDTH,
   );
-  return fitting.join("").replace(/[\s・(（]+$/, "");
+  // Unmarked, the start of 空き缶・ペットボトル would read as cans alone.
+  return fitting.length === [...name].length
+    ? name
+    : `${fitting.join("").replace(/[\s・(（]+$/, "")}…`;
 }

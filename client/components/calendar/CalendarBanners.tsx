@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 
 import { bannerNotices } from "@core/calendar/bannerNotices";
 import { formatDay, formatTime } from "@core/calendar/format";
@@ -16,7 +16,7 @@ import { useRefreshStore } from "@/store/refreshStore";
 import { Banner } from "../Banner";
 
 /** What the resident should know before trusting the days below. */
-export function CalendarBanners(): ReactElement {
+export const CalendarBanners = memo(function CalendarBanners(): ReactElement {
   const text = useText(calendarText);
   const { downloading } = useText(commonText);
   const language = useLanguage();
@@ -26,7 +26,8 @@ export function CalendarBanners(): ReactElement {
   const travelling = useIsTravelling();
   const { onRefresh } = usePullToRefresh();
   const isDownloading = useRefreshStore((state) => state.activity === "downloading");
-  const [notice, ...others] = bannerNotices(content.notices, useReadNoticeIds(), now.day);
+  const readIds = useReadNoticeIds();
+  const [notice, ...others] = bannerNotices(content.notices, readIds, now.day);
 
   return (
     <>
@@ -51,9 +52,14 @@ export function CalendarBanners(): ReactElement {
           testID="change-banner"
           text={notice.title}
           detail={others.length > 0 ? text.more(others.length) : undefined}
-          onPress={() => navigation.navigate("Notice", { noticeId: notice.id })}
+          onPress={() =>
+            // Once the first is read, the list is the only way on to the others.
+            readIds.has(notice.id) && others.length > 0
+              ? navigation.navigate("Notices")
+              : navigation.navigate("Notice", { noticeId: notice.id })
+          }
         />
       )}
     </>
   );
-}
+});

@@ -1,5 +1,5 @@
 import Ionicons from "@expo/vector-icons/Ionicons";
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import type { Month } from "@core/dates";
@@ -16,7 +16,11 @@ import { AppText } from "../AppText";
 import { IconButton } from "../IconButton";
 
 /** The resident's area, and the way to print or subscribe to its calendar. */
-export function CalendarHeader({ month }: { month: Month }): ReactElement {
+export const CalendarHeader = memo(function CalendarHeader({
+  month,
+}: {
+  month: Month;
+}): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const { screens } = useText(commonText);
@@ -45,7 +49,7 @@ export function CalendarHeader({ month }: { month: Month }): ReactElement {
       />
     </View>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   header: { flexDirection: "row", alignItems: "center", gap: 12 },

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { View } from "react-native";
 
 import { calendarDay } from "@core/calendar/calendarDay";
@@ -25,7 +25,12 @@ interface DayCardProps {
   testID: string;
 }
 
-export function DayCard({ date, name, hero, testID }: DayCardProps): ReactElement {
+export const DayCard = memo(function DayCard({
+  date,
+  name,
+  hero,
+  testID,
+}: DayCardProps): ReactElement {
   const styles = useStyles();
   const language = useLanguage();
   const day = calendarDay(useContent(), date);
@@ -58,7 +63,7 @@ export function DayCard({ date, name, hero, testID }: DayCardProps): ReactElemen
       <DayChanges day={day} />
     </Card>
   );
-}
+});
 
 const useStyles = makeStyles((colors) => ({
   card: { gap: 12 },

@@ -10,7 +10,7 @@ import { useLargeText } from "@/hooks/useLargeText";
 import { useLanguage, useText } from "@/hooks/useText";
 import { makeStyles } from "@/hooks/useTheme";
 import { useToday } from "@/hooks/useWallClock";
-import { calendarText, describeDay, emptyDayText } from "@/locales/calendar";
+import { calendarText, datedName, describeDay, emptyDayText } from "@/locales/calendar";
 
 import { AppText } from "../AppText";
 import { Card } from "../Card";
@@ -20,9 +20,9 @@ import { dayColor } from "./dayColor";
 import { DayChanges, DayTypes } from "./DayContents";
 
 /** A row for each day: the week, and the month when text is too large for a grid. */
-export function DayList({ dates }: { dates: Day[] }): ReactElement {
+export function DayList({ dates, opened }: { dates: Day[]; opened?: Day }): ReactElement {
   const styles = useStyles();
-  const [openDate, setOpenDate] = useState<Day | null>(null);
+  const [openDate, setOpenDate] = useState<Day | null>(opened ?? null);
   return (
     <View style={styles.list}>
       {dates.map((date, position) => (
@@ -79,7 +79,7 @@ function DayRow({
         </View>
         <View style={[styles.summary, !stacked && styles.besideDate]}>
           {day.types.map((type) => (
-            <TypeChip key={type.id} type={type} />
+            <TypeChip key={type.id} type={{ ...type, name: datedName(type, language) }} />
           ))}
           {day.types.length === 0 && (
             <AppText variant="note" color="secondary">

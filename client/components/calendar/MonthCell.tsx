@@ -68,14 +68,35 @@ export const MonthCell = memo(function MonthCell(props: MonthCellProps): ReactEl
       >
         {dayParts(date).date}
       </Text>
-      <View style={styles.dots}>
-        {types.map((type) => (
-          <TypeDot key={type.id} color={type.colorHex} />
-        ))}
-      </View>
-      <Text style={styles.names}>{isPaused ? text.cellPaused : lines.join("\n")}</Text>
+      <Marks
+        colors={types.map((type) => type.colorHex).join()}
+        label={isPaused ? text.cellPaused : lines.join("\n")}
+      />
       {isMarked && <Text style={styles.mark}>!</Text>}
     </Touchable>
+  );
+});
+
+// Given plain strings, it is not drawn again when the next month has the same types in this place.
+const Marks = memo(function Marks({
+  colors,
+  label,
+}: {
+  colors: string;
+  label: string;
+}): ReactElement {
+  const styles = useStyles();
+  return (
+    <>
+      {colors !== "" && (
+        <View style={styles.dots}>
+          {colors.split(",").map((color, at) => (
+            <TypeDot key={at} color={color} />
+          ))}
+        </View>
+      )}
+      {label !== "" && <Text style={styles.names}>{label}</Text>}
+    </>
   );
 });
 

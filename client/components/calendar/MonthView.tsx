@@ -1,10 +1,12 @@
-import { useMemo, useState, type ReactElement } from "react";
+import { memo, useMemo, useState, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { isPublished } from "@core/calendar/calendarDay";
 import { datedTypes } from "@core/calendar/collections";
 import { formatDay } from "@core/calendar/format";
 import { monthGrid, periodStart, weekFrom } from "@core/calendar/periods";
 import { shortNames } from "@core/calendar/shortNames";
+import type { ShownWasteType } from "@core/content/areaContent";
 import { monthOf, type Day } from "@core/dates";
 
 import { useContent } from "@/hooks/useContent";
@@ -28,7 +30,7 @@ interface MonthViewProps {
 
 export function MonthView({ selected, onSelect }: MonthViewProps): ReactElement {
   const text = useText(calendarText);
-  const { listSeparator } = useText(collectionText);
+  const { listSeparator, unpublished } = useText(collectionText);
   const language = useLanguage();
   const content = useContent();
   const today = useToday();
@@ -37,6 +39,7 @@ export function MonthView({ selected, onSelect }: MonthViewProps): ReactElement 
   const names = useMemo(() => shortNames(types), [types]);
 
   const weeks = monthGrid(monthOf(selected));
+  const isWhollyPublished = weeks.flat().every((date) => !date || isPublished(content, date));
   const picked = types.find(({ id }) => id === pickedId);
   const pickedDates = weeks
     .flat()
@@ -78,27 +81,47 @@ export function MonthView({ selected, onSelect }: MonthViewProps): ReactElement 
           </View>
         ))}
       </Card>
-      <View role="group" aria-label={text.legend} style={styles.legend}>
-        {types.map(({ id, name, shortName, colorHex }) => (
-          <Chip
-            key={id}
-            label={shortName || name}
-            aria-label={name}
-            dotColor={colorHex}
-            selected={id === pickedId}
-            onPress={() => setPickedId(id === pickedId ? null : id)}
-          />
-        ))}
-      </View>
+      <Legend types={types} pickedId={pickedId} onPick={setPickedId} />
       {picked && (
         <Card testID="picked-type">
-          <TypeRow type={picked} detail={pickedDates.join(listSeparator) || text.noneThisMonth} />
+          <TypeRow
+            type={picked}
+            detail={
+              [...pickedDates, ...(isWhollyPublished ? [] : [unpublished])].join(listSeparator) ||
+              text.noneThisMonth
+            }
+          />
         </Card>
       )}
       <DayCard testID="selected-day" date={selected} />
     </>
   );
 }
+
+interface LegendProps {
+  types: ShownWasteType[];
+  pickedId: string | null;
+  onPick: (typeId: string | null) => void;
+}
+
+const Legend = memo(function Legend({ types, pickedId, onPick }: LegendProps): ReactElement {
+  const text = useText(calendarText);
+  return (
+    <View role="group" aria-label={text.legend} style={styles.legend}>
+      {types.map(({ id, name, shortName, originalName, colorHex }) => (
+        <Chip
+          key={id}
+          // Two kanji are a word, but five letters of English need spelling out.
+          label={(!originalName && shortName) || name}
+          aria-label={name}
+          dotColor={colorHex}
+          selected={id === pickedId}
+          onPress={() => onPick(id === pickedId ? null : id)}
+        />
+      ))}
+    </View>
+  );
+});
 
 const styles = StyleSheet.create({
   grid: { gap: 1, paddingHorizontal: 4, paddingVertical: 8 },

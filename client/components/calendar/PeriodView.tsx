@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { memo, type ReactElement } from "react";
 import { Platform, StyleSheet, View, type ViewStyle } from "react-native";
 
 import { formatDay } from "@core/calendar/format";
@@ -14,7 +14,6 @@ import { calendarText } from "@/locales/calendar";
 
 import { AppText } from "../AppText";
 import { Chip } from "../Chip";
-import { FadeIn } from "../FadeIn";
 import { IconButton } from "../IconButton";
 import { DayList } from "./DayList";
 import { MonthView } from "./MonthView";
@@ -34,7 +33,12 @@ const SWIPEABLE = Platform.select({
 });
 
 /** The week or the month around a date, with arrows and swipes that stop at the published range. */
-export function PeriodView({ unit, date, onDate, onSelect }: PeriodViewProps): ReactElement {
+export const PeriodView = memo(function PeriodView({
+  unit,
+  date,
+  onDate,
+  onSelect,
+}: PeriodViewProps): ReactElement {
   const text = useText(calendarText);
   const language = useLanguage();
   const content = useContent();
@@ -61,7 +65,7 @@ export function PeriodView({ unit, date, onDate, onSelect }: PeriodViewProps): R
   const swipe = useSwipe(move);
 
   return (
-    <FadeIn testID="period" style={[styles.period, SWIPEABLE]} {...swipe}>
+    <View testID="period" style={[styles.period, SWIPEABLE]} {...swipe}>
       <View style={styles.bar}>
         <IconButton
           testID="previous-period"
@@ -94,12 +98,14 @@ export function PeriodView({ unit, date, onDate, onSelect }: PeriodViewProps): R
         <MonthView selected={date} onSelect={onSelect} />
       ) : (
         <DayList
+          key={unit}
+          opened={unit === "month" ? date : undefined}
           dates={unit === "week" ? weekFrom(start) : eachDay(start, lastDayOf(monthOf(start)))}
         />
       )}
-    </FadeIn>
+    </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   period: { gap: 12 },

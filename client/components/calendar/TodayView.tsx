@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from "react";
+import { memo, useDeferredValue, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { calendarTypes, isTodayOver, nextCollection } from "@core/calendar/collections";
@@ -11,13 +11,14 @@ import { useWallClock } from "@/hooks/useWallClock";
 import { calendarText } from "@/locales/calendar";
 
 import { Card } from "../Card";
+import { FadeIn } from "../FadeIn";
 import { Section } from "../Section";
 import { TypeRow } from "../TypeRow";
 import { DayCard } from "./DayCard";
 
 const NO_DATE = Number.MAX_VALUE;
 
-export function TodayView(): ReactElement {
+export const TodayView = memo(function TodayView(): ReactElement {
   const text = useText(calendarText);
   const now = useWallClock();
   const todayIsOver = isTodayOver(useContent(), now);
@@ -35,7 +36,7 @@ export function TodayView(): ReactElement {
       {cardsAreDrawn && <NextCollections />}
     </>
   );
-}
+});
 
 /** Every scheduled type's next date, soonest first. */
 function NextCollections(): ReactElement | null {
@@ -53,13 +54,16 @@ function NextCollections(): ReactElement | null {
   if (upcoming.every(({ wait }) => wait === NO_DATE)) return null;
 
   return (
-    <Section title={text.upcoming}>
-      <Card testID="next-collections" style={styles.upcoming}>
-        {upcoming.map(({ type }) => (
-          <TypeRow key={type.id} type={type} size="small" detail={describeNext(type).text} />
-        ))}
-      </Card>
-    </Section>
+    <FadeIn>
+      {" "}
+      <Section title={text.upcoming}>
+        <Card testID="next-collections" style={styles.upcoming}>
+          {upcoming.map(({ type }) => (
+            <TypeRow key={type.id} type={type} size="small" detail={describeNext(type).text} />
+          ))}
+        </Card>
+      </Section>
+    </FadeIn>
   );
 }
 

@@ -19,13 +19,13 @@ export function TimeField({ label, value, onChange }: TimeFieldProps): ReactElem
   const language = useLanguage();
   const scheme = useContext(SchemeContext);
   const [open, setOpen] = useState(false);
-  // A day on which no country changes its clocks, so that every minute exists.
-  const date = useMemo(() => new Date(2024, 0, 10, 0, minutesOf(value)), [value]);
+  // In UTC: after a change of zone, Hermes and the picker would disagree about local time.
+  const date = useMemo(() => new Date(Date.UTC(2024, 0, 10, 0, minutesOf(value))), [value]);
   const close = useCallback(() => setOpen(false), []);
   const confirm = useCallback(
     (picked: Date) => {
       setOpen(false);
-      onChange(makeTime(picked.getHours(), picked.getMinutes()));
+      onChange(makeTime(picked.getUTCHours(), picked.getUTCMinutes()));
     },
     [onChange],
   );
@@ -42,6 +42,7 @@ export function TimeField({ label, value, onChange }: TimeFieldProps): ReactElem
       <DateTimePickerModal
         mode="time"
         is24Hour
+        timeZoneName="UTC"
         // iOS takes its 24-hour wheel from the locale.
         locale={language === "ja" ? "ja_JP" : "en_GB"}
         isVisible={open}
