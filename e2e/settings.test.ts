@@ -1,4 +1,4 @@
-import { makePackage } from "../test-support/packages";
+import { makeNotice, makePackage, TOMORROW } from "../test-support/packages";
 import { expect, test } from "./test-support/app";
 
 const alerts = (page) => page.getByTestId("upcoming-alerts").getByTestId("upcoming-alert");
@@ -69,3 +69,21 @@ for (const colorScheme of ["light", "dark"]) {
     await app.expectAccessible();
   });
 }
+
+test("acceptance 10: a schedule change shows on Home, is unread and moves the alert", async ({
+  app,
+  page,
+}) => {
+  await app.setUp();
+  const collectionDays = makePackage().collectionDays.map((row) =>
+    row.date === TOMORROW ? { ...row, wasteTypeIds: ["plastic"] } : row,
+  );
+  const notices = [makeNotice("swap", { category: "scheduleChange", affectedDates: [TOMORROW] })];
+  app.publish(makePackage({ version: 2, collectionDays, notices }));
+  await app.open();
+  await expect(page.getByTestId("change-banner")).toContainText("Notice swap");
+  await app.open("/notices");
+  await expect(page.getByRole("main").getByTestId("unread-dot")).toBeVisible();
+  await app.open("/settings");
+  await expect(page.getByTestId("upcoming-alerts")).toContainText("Tomorrow: Plastic");
+});
