@@ -20,6 +20,7 @@ test("acceptance 1 and 3: setup leads to today's types, and the month lists a da
   await page.getByTestId("view-month").press("Enter");
   await page.getByTestId("day-2027-01-14").press("Space");
   await expect(page.getByTestId("selected-day")).toContainText(/Thu, Jan 14.*Burnable/);
+  await expect(page).toHaveURL(/date=2027-01-14/);
   await page.reload();
   await expect(page.getByTestId("selected-day")).toContainText("Thu, Jan 14");
 });
