@@ -29,8 +29,6 @@ interface MonthViewProps {
 }
 
 export function MonthView({ selected, onSelect }: MonthViewProps): ReactElement {
-  const text = useText(calendarText);
-  const { listSeparator, unpublished } = useText(collectionText);
   const language = useLanguage();
   const content = useContent();
   const today = useToday();
@@ -39,15 +37,7 @@ export function MonthView({ selected, onSelect }: MonthViewProps): ReactElement 
   const names = useMemo(() => shortNames(types), [types]);
 
   const weeks = monthGrid(monthOf(selected));
-  const isWhollyPublished = weeks.flat().every((date) => !date || isPublished(content, date));
   const picked = types.find(({ id }) => id === pickedId);
-  const pickedDates = weeks
-    .flat()
-    .flatMap((date) =>
-      date && picked && content.schedule?.[date]?.includes(picked.id)
-        ? formatDay(date, language)
-        : [],
-    );
 
   return (
     <>
@@ -82,19 +72,26 @@ export function MonthView({ selected, onSelect }: MonthViewProps): ReactElement 
         ))}
       </Card>
       <Legend types={types} pickedId={pickedId} onPick={setPickedId} />
-      {picked && (
-        <Card testID="picked-type">
-          <TypeRow
-            type={picked}
-            detail={
-              [...pickedDates, ...(isWhollyPublished ? [] : [unpublished])].join(listSeparator) ||
-              text.noneThisMonth
-            }
-          />
-        </Card>
-      )}
+      {picked && <PickedType type={picked} dates={weeks.flat().filter((date) => date !== null)} />}
       <DayCard testID="selected-day" date={selected} />
     </>
+  );
+}
+
+/** Which of the month's dates have the type that was picked in the legend. */
+function PickedType({ type, dates }: { type: ShownWasteType; dates: Day[] }): ReactElement {
+  const text = useText(calendarText);
+  const { listSeparator, unpublished } = useText(collectionText);
+  const language = useLanguage();
+  const content = useContent();
+  const parts = dates
+    .filter((date) => content.schedule?.[date]?.includes(type.id))
+    .map((date) => formatDay(date, language));
+  if (!dates.every((date) => isPublished(content, date))) parts.push(unpublished);
+  return (
+    <Card testID="picked-type">
+      <TypeRow type={type} detail={parts.join(listSeparator) || text.noneThisMonth} />
+    </Card>
   );
 }
 
