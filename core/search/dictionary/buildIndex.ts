@@ -3,7 +3,7 @@ import type { Item } from "../../content/types";
 import type { Language } from "../../language";
 import type { Work } from "../../work";
 import { normalize } from "../normalize";
-import { END, KANJI, soundKey, START, withoutPunctuation, commonSpelling } from "./fold";
+import { commonSpelling, KANJI, wholeKey, withoutPunctuation } from "./fold";
 import { addTo, GramIndex } from "./gramIndex";
 import { headWords, katakanaWords, keepsItsMeaning, secondNames, titleOf } from "./headWords";
 import { KanjiReadings } from "./kanjiReadings";
@@ -21,6 +21,8 @@ interface Naming {
   bareReading: string;
   mayReadBrackets: boolean;
 }
+
+const ALIASES_PER_STEP = 32;
 
 /** Indexes the items in every language. It yields after each item of each pass. */
 export function* buildDictionaryIndex(items: Item[]): Work<DictionaryIndex> {
@@ -49,10 +51,7 @@ export function* buildDictionaryIndex(items: Item[]): Work<DictionaryIndex> {
   }
   // Aliases come last, to be read with everything that the names have taught.
   for (const { entry } of namings) {
-    for (const alias of entry.item.aliases) {
-      addAlias(index, entry, alias);
-      yield;
-    }
+    if (entry.item.aliases.length > 0) yield* addAliases(index, entry);
     addTranslations(index, entry);
     yield;
   }
@@ -77,7 +76,7 @@ function takeApart(item: Item, order: number): Naming {
 
 function makeTerm(entry: Entry, role: Role, text: string, written = text, alias?: string): Term {
   const bare = withoutPunctuation(text);
-  return { entry, role, text, bare, key: START + soundKey(bare) + END, written, alias, tally: 0 };
+  return { entry, role, text, bare, key: wholeKey(bare), written, alias, tally: 0 };
 }
 
 function addTerm(index: DictionaryIndex, term: Term): void {
@@ -135,17 +134,24 @@ function readTitle(readings: KanjiReadings, naming: Naming): string[] {
   return best?.sounds ?? readings.guess(bareTitle);
 }
 
-function addAlias(index: DictionaryIndex, entry: Entry, alias: string): void {
-  const text = normalize(alias);
-  const term = makeTerm(entry, "alias", text, text, alias);
-  addTerm(index, term);
-  if (!KANJI.test(text)) {
-    if (isSpaced(alias)) addPhrase(index.phrases, term, alias);
-    return;
-  }
-  const kana = index.readings.guess(term.bare).join("");
-  if (!KANJI.test(kana) && !entry.terms.some((other) => other.text === kana)) {
-    addTerm(index, makeTerm(entry, "variant", kana, text, alias));
+function* addAliases(index: DictionaryIndex, entry: Entry): Work<void> {
+  const { aliases } = entry.item;
+  const texts = aliases.map(normalize);
+  // Cities often list the kana of an alias themselves.
+  const known = new Set([...entry.terms.map(({ text }) => text), ...texts]);
+  for (let at = 0; at < aliases.length; at++) {
+    const alias = aliases[at] ?? "";
+    const text = texts[at] ?? "";
+    const term = makeTerm(entry, "alias", text, text, alias);
+    addTerm(index, term);
+    if (KANJI.test(text)) {
+      const kana = index.readings.guess(term.bare).join("");
+      if (!KANJI.test(kana) && !known.has(kana)) {
+        known.add(kana);
+        addTerm(index, makeTerm(entry, "variant", kana, text, alias));
+      }
+    } else if (isSpaced(alias)) addPhrase(index.phrases, term, alias);
+    if (at % ALIASES_PER_STEP === ALIASES_PER_STEP - 1) yield;
   }
 }
 

@@ -23,15 +23,24 @@ const SAME_SOUND: Record<string, string> = { ...PLAIN_KANA, ゔ: "ふ", を: "�
 /** Besides itself, the vowel that makes each of these long: とう, せい. */
 const LENGTHENED_BY: Record<string, string> = { お: "う", え: "い" };
 
-// Tables by character code, as an interpreter spends most of an index build in `soundKey`.
+// Tables of character codes, as an index build makes a sound key of every name and alias.
 const FIRST_KANA = 0x3041;
-const KANA = Array.from({ length: 0x56 }, (_, at) => String.fromCharCode(FIRST_KANA + at));
-const SOUNDS = KANA.map((kana) => SAME_SOUND[kana] ?? kana);
-const VOWELS = SOUNDS.map((sound) => VOWEL_OF[sound] ?? "");
-const LENGTHENERS = VOWELS.map((vowel) => LENGTHENED_BY[vowel] ?? "");
+const LONG_MARK = 0x30fc;
+const NONE = -1;
+const codeOf = (kana: string | undefined): number => kana?.charCodeAt(0) ?? NONE;
+const KANA = Array.from({ length: 0x56 }, (_, at) => {
+  const kana = String.fromCharCode(FIRST_KANA + at);
+  const sound = SAME_SOUND[kana] ?? kana;
+  const vowel = VOWEL_OF[sound];
+  const lengthener = LENGTHENED_BY[vowel ?? ""];
+  return { sound: codeOf(sound), vowel: codeOf(vowel), lengthener: codeOf(lengthener) };
+});
+/** No word is longer, and a key's codes must fit in the arguments of one call. */
+const MAX_KEY_LENGTH = 1000;
 
 export function isKanji(character: string): boolean {
-  return (character >= "㐀" && character <= "鿿") || character === "々";
+  const code = character.charCodeAt(0);
+  return (code >= 0x3400 && code <= 0x9fff) || character === "々";
 }
 
 export function withoutPunctuation(normalized: string): string {
@@ -40,6 +49,7 @@ export function withoutPunctuation(normalized: string): string {
 
 /** Writes each sound that has two spellings in the commoner: ヴァ as ば, づ as ず. */
 export function commonSpelling(normalized: string): string {
+  if (normalized.search(RARE_SYLLABLE) < 0) return normalized;
   return normalized.replace(RARE_SYLLABLE, (syllable) => COMMON_SYLLABLES[syllable] ?? syllable);
 }
 
@@ -48,20 +58,31 @@ export function commonSpelling(normalized: string): string {
  * marks, small kana and long vowels. `kept` receives the offset of each character that stays.
  */
 export function soundKey(bare: string, kept?: number[]): string {
-  let key = "";
-  let vowel = "";
-  let lengthener = "";
-  for (let at = 0; at < bare.length; at++) {
-    const kana = bare.charCodeAt(at) - FIRST_KANA;
-    const isKana = kana >= 0 && kana < KANA.length;
-    const sound = isKana ? SOUNDS[kana] : bare[at];
-    if (sound === vowel || sound === lengthener || sound === "ー") continue;
-    vowel = isKana ? (VOWELS[kana] ?? "") : "";
-    lengthener = isKana ? (LENGTHENERS[kana] ?? "") : "";
-    key += sound;
+  return String.fromCharCode(...addSounds([], bare, kept));
+}
+
+/** The sound key between START and END. */
+export function wholeKey(bare: string): string {
+  const codes = addSounds([START.charCodeAt(0)], bare);
+  codes.push(END.charCodeAt(0));
+  return String.fromCharCode(...codes);
+}
+
+function addSounds(codes: number[], bare: string, kept?: number[]): number[] {
+  const length = Math.min(bare.length, MAX_KEY_LENGTH);
+  let vowel = NONE;
+  let lengthener = NONE;
+  for (let at = 0; at < length; at++) {
+    const code = bare.charCodeAt(at);
+    const kana = code >= FIRST_KANA && code < FIRST_KANA + KANA.length && KANA[code - FIRST_KANA];
+    const sound = kana ? kana.sound : code;
+    if (sound === vowel || sound === lengthener || sound === LONG_MARK) continue;
+    vowel = kana ? kana.vowel : NONE;
+    lengthener = kana ? kana.lengthener : NONE;
+    codes.push(sound);
     kept?.push(at);
   }
-  return key;
+  return codes;
 }
 
 /** The part of a key that is the same inside any longer word, whose vowels may absorb the rest. */

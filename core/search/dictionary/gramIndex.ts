@@ -1,3 +1,6 @@
+/** Below this are kana and letters, each of which is in so many keys that listing them costs most. */
+const FIRST_KANJI = 0x3400;
+
 /** Stays a small integer, which maps hash fastest. A rare collision only adds candidates. */
 function pairCode(first: number, second: number): number {
   return ((first & 0x7fff) << 15) ^ second;
@@ -14,22 +17,23 @@ export class GramIndex<Value extends Indexed> {
   private readonly values: Value[] = [];
   private readonly postings = new Map<number, Value[]>();
 
-  /** The first and last characters of a key only mark its ends, and are not indexed alone. */
+  /** Every value must be added before the first look-up. */
   add(value: Value): void {
-    this.values.push(value);
+    const { values, postings } = this;
     const { key } = value;
+    values.push(value);
     let previous = key.charCodeAt(0);
     for (let at = 1; at < key.length; at++) {
       const code = key.charCodeAt(at);
-      addTo(this.postings, pairCode(previous, code), value);
-      if (at < key.length - 1) addTo(this.postings, code, value);
+      addTo(postings, pairCode(previous, code), value);
+      if (code >= FIRST_KANJI) addTo(postings, code, value);
       previous = code;
     }
   }
 
   /** A short list that has every value whose key holds `text`, and maybe others. */
   candidates(text: string): readonly Value[] {
-    if (text.length === 1) return this.postings.get(text.charCodeAt(0)) ?? [];
+    if (text.length === 1) return this.holding(text);
     let rarest: readonly Value[] = this.values;
     for (let at = 1; at < text.length; at++) {
       const values = this.postings.get(pairCode(text.charCodeAt(at - 1), text.charCodeAt(at)));
@@ -66,6 +70,16 @@ export class GramIndex<Value extends Indexed> {
     }
     for (const value of touched) value.tally = 0;
     return best;
+  }
+
+  /** A kana or letter is listed when it is first asked for. */
+  private holding(character: string): readonly Value[] {
+    const code = character.charCodeAt(0);
+    const listed = this.postings.get(code);
+    if (listed || code >= FIRST_KANJI) return listed ?? [];
+    const values = this.values.filter(({ key }) => key.includes(character));
+    this.postings.set(code, values);
+    return values;
   }
 }
 

@@ -20,6 +20,8 @@ const AND_SO_ON = /(?:類|等|など|一式|本体)$/;
 /** A bracket that describes the thing, where others give a second name for it. */
 const DESCRIPTION = /(?:[製用式型外上下満超可]|もの|あり|なし|など|[たるいむく])$|\d|[・、,]/;
 const MIN_SECOND_NAME = 4;
+/** A longer title is a sentence, and has no head word. */
+export const MAX_TITLE_LENGTH = 100;
 /** A known word this long is not inside a longer one by chance. */
 const SURE_FIRST_WORD = 3;
 const SURE_LAST_WORD = 4;
@@ -45,6 +47,7 @@ export function katakanaWords(title: string): string[] {
 
 /** The words in a title that name the thing itself. Japanese puts them last. */
 export function headWords(title: string, loanwords: Set<string>): HeadWord[] {
+  if (title.length > MAX_TITLE_LENGTH) return [];
   const parts = title.split(LIST_SEPARATOR).map(withoutPunctuation);
   const heads: HeadWord[] = [];
   let offset = 0;
