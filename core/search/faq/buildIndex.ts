@@ -4,9 +4,10 @@ import { LANGUAGES } from "../../language";
 import type { Work } from "../../work";
 import { normalize } from "../normalize";
 import { contentWords } from "./english";
-import { FIRST_KANA, FIRST_KANJI, KATAKANA, LAST_KANJI } from "./letters";
+import { gramKey, NO_GRAM } from "./grams";
+import { KATAKANA } from "./letters";
 import { type Lexicon, readLexicon } from "./lexicon";
-import { type Field, MAX_COUNT, pairKey, posting } from "./postings";
+import { type Field, MAX_COUNT, posting } from "./postings";
 import { weighQuestions } from "./questionFit";
 
 export const FIELD_NAMES = ["question", "keywords", "answer"] as const;
@@ -82,12 +83,8 @@ function addPassage({ grams, stems }: Field, position: number, passage: string):
   let previous = 0;
   for (let at = 0; at < text.length; at++) {
     const code = text.charCodeAt(at);
-    if (code < FIRST_KANA || code > LAST_KANJI) {
-      previous = 0;
-      continue;
-    }
-    if (code >= FIRST_KANJI) count(grams, code, once);
-    if (previous !== 0) count(grams, pairKey(previous, code), once);
+    const key = gramKey(previous, code);
+    if (key !== NO_GRAM) count(grams, key, once);
     previous = code;
   }
   return text;

@@ -1,4 +1,5 @@
-import { FIRST_KANA, FIRST_KANJI, hasKanji, LAST_KANJI } from "./letters";
+import { gramKey, NO_GRAM } from "./grams";
+import { hasKanji } from "./letters";
 
 /** The FAQs that hold a term, in order. Each number packs a FAQ's position and a count. */
 export type Postings = readonly number[];
@@ -9,7 +10,7 @@ export interface Field {
   texts: string[];
   /** Each FAQ's length over the mean, in the original language. */
   relativeLengths: number[];
-  /** Single kanji by their code, and pairs of Japanese letters by `pairKey`. */
+  /** By `gramKey`. */
   grams: Map<number, number[]>;
   /** Latin words and numbers. */
   stems: Map<string, number[]>;
@@ -32,8 +33,6 @@ export const MAX_COUNT = (1 << COUNT_BITS) - 1;
 export const posting = (position: number, count: number): number =>
   (position << COUNT_BITS) | count;
 
-export const pairKey = (first: number, second: number): number => (first << 16) | second;
-
 const NONE: Postings = [];
 
 /** The FAQs whose field has any of the forms. */
@@ -55,7 +54,7 @@ export function containsText(field: Field, needle: string): boolean {
 
 function findText(field: Field, needle: string, mustEndWord = false): Postings {
   const candidates = rarestGram(field, needle);
-  if (candidates && !mustEndWord && isOneGram(needle)) return candidates;
+  if (candidates && !mustEndWord && needle.length === 1) return candidates;
   const found: number[] = [];
   const total = candidates?.length ?? field.texts.length;
   for (let candidate = 0; candidate < total; candidate++) {
@@ -72,22 +71,14 @@ function findText(field: Field, needle: string, mustEndWord = false): Postings {
   return found;
 }
 
-const isLetter = (code: number): boolean => code >= FIRST_KANA && code <= LAST_KANJI;
-
-const isOneGram = (needle: string): boolean =>
-  needle.length <= 2 && [...needle].every((letter) => isLetter(letter.charCodeAt(0)));
-
 /** The shortest list that holds every FAQ with the needle, if any part of it is indexed. */
 function rarestGram({ grams }: Field, needle: string): Postings | undefined {
   let rarest: Postings | undefined;
-  let previous = 0;
   for (let at = 0; at < needle.length; at++) {
-    const code = needle.charCodeAt(at);
-    if (isLetter(code) && (previous !== 0 || code >= FIRST_KANJI)) {
-      const list = grams.get(pairKey(previous, code)) ?? NONE;
-      if (!rarest || list.length < rarest.length) rarest = list;
-    }
-    previous = isLetter(code) ? code : 0;
+    const key = gramKey(needle.charCodeAt(at - 1), needle.charCodeAt(at));
+    if (key === NO_GRAM) continue;
+    const list = grams.get(key) ?? NONE;
+    if (!rarest || list.length < rarest.length) rarest = list;
   }
   return rarest;
 }

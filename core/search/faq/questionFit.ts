@@ -1,5 +1,5 @@
 import type { Work } from "../../work";
-import { FIRST_KANJI, LAST_KANJI } from "./letters";
+import { isKanjiKey } from "./grams";
 import { COUNT_BITS, type Field, type Postings } from "./postings";
 import type { Term } from "./terms";
 
@@ -11,8 +11,7 @@ export function* weighQuestions(questions: Field): Work<Float64Array> {
   let visited = 0;
   for (const lists of [questions.grams, questions.stems]) {
     for (const [key, list] of lists) {
-      if (typeof key === "string" || (key >= FIRST_KANJI && key <= LAST_KANJI))
-        addRarity(weights, list);
+      if (typeof key === "string" || isKanjiKey(key)) addRarity(weights, list);
       if (++visited % LISTS_PER_STEP === 0) yield;
     }
   }
