@@ -1,6 +1,6 @@
 import { wallClockAt } from "@core/clock";
 import { describeProblem, MAX_PACKAGE_MEGABYTES } from "@core/content/problems";
-import { readPackage } from "@core/content/readPackage";
+import { problemsOf, readPackage } from "@core/content/readPackage";
 import type { ContentPackage } from "@core/content/types";
 import { finish } from "@core/work";
 
@@ -100,7 +100,7 @@ function isAnotherKindOfFile({ text, result }: StoredPackage): boolean {
 /** Nothing is published that the app would reject or trim. */
 function asTheAppReadsIt(text: string, report: Report): ContentPackage | undefined {
   const result = finish(readPackage(text));
-  const problems = result.ok ? result.skipped : result.problems;
+  const problems = problemsOf(result);
   for (const problem of problems) {
     if (problem.code === "tooLarge") {
       report.error("packageTooLarge", {}, { limit: MAX_PACKAGE_MEGABYTES });

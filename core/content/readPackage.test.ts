@@ -55,6 +55,24 @@ describe("a package is rejected for", () => {
       "wasteTypes[0].deadlineTime",
     ],
     [
+      "a clock that is text, beside a faulty phone number",
+      { city: { name: "A", phone: 1, utcOffsetMinutes: "+09:00" } },
+      "invalid",
+      "city.utcOffsetMinutes",
+    ],
+    [
+      "an area's impossible deadline",
+      { areas: [{ ...north, deadlineTime: "8時" }, south] },
+      "invalid",
+      "areas[0].deadlineTime",
+    ],
+    [
+      "an unknown pickup",
+      { wasteTypes: [makeType("a", "A", { pickup: "booked" })] },
+      "invalid",
+      "wasteTypes[0].pickup",
+    ],
+    [
       "sharing with nobody",
       { areas: [north, south, sharing("a", "x")] },
       "brokenSharing",
@@ -109,6 +127,28 @@ describe("a package is accepted with", () => {
     expect(content.wasteTypes[0]).toMatchObject({ iconKey: "other", colorHex: "#ff8800" });
     expect(content.notices[0].category).toBe("general");
     expect(content.city).toBeUndefined();
+  });
+
+  test("faulty fields that change no day or bin, which are left out and listed", () => {
+    const { content, skipped, droppedFields } = read({
+      city: { name: "A", utcOffsetMinutes: 540, phone: 442002111, url: [] },
+      calendarFeeds: "yes",
+      dayNotes: {},
+      areas: [{ ...north, districtReading: 1, translations: { en: { name: 1 } } }, south],
+      wasteTypes: base.wasteTypes.map((type, index) => (index ? type : { ...type, shortName: 1 })),
+    });
+    expect(content).toEqual({ ...base, city: { name: "A", utcOffsetMinutes: 540 }, dayNotes: [] });
+    expect(skipped).toEqual([]);
+    expect(droppedFields.map((problem) => problem.path)).toEqual([
+      "city.phone",
+      "city.url",
+      "calendarFeeds",
+      "dayNotes",
+      "areas[0].districtReading",
+      "areas[0].translations.en.name",
+      "wasteTypes[0].shortName",
+    ]);
+    expect(read({ city: "A" }).droppedFields).toMatchObject([{ path: "city", found: "A" }]);
   });
 
   test("faulty items, FAQs and notices, which are left out and counted", () => {

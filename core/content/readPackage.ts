@@ -3,15 +3,20 @@ import * as v from "valibot";
 import type { Work } from "../work";
 import { checkCollectionDays, checkSharing } from "./checkSchedule";
 import { MAX_PACKAGE_BYTES, type Problem } from "./problems";
+import { readRecord, readRecords, type Faults } from "./readRecords";
 import * as schemas from "./schemas";
 import type { CollectionDay, ContentPackage, Item } from "./types";
 
 export type PackageResult =
-  /** `skipped` has one entry for each item, FAQ, notice or day note that was left out. */
-  | { ok: true; content: ContentPackage; skipped: Problem[] }
+  | {
+      ok: true;
+      content: ContentPackage;
+      /** One for each item, FAQ, notice or day note that was left out. */
+      skipped: Problem[];
+      /** One for each faulty optional field that was left out of a record. */
+      droppedFields: Problem[];
+    }
   | { ok: false; problems: [Problem, ...Problem[]] };
-
-const RECORDS_PER_STEP = 50;
 
 /** The number in a `version.json`, or `null` when the text is anything else. */
 export function readVersionFile(text: string): number | null {
@@ -28,21 +33,22 @@ export function* readPackage(text: string): Work<PackageResult> {
   return yield* checkPackage(json);
 }
 
-/** Validates a package that is already parsed. */
-export function* checkPackage(json: unknown): Work<PackageResult> {
-  const outlined = v.safeParse(schemas.outlineSchema, json);
-  if (!outlined.success) {
-    const [first, ...rest] = outlined.issues;
-    return { ok: false, problems: [problemOf(first), ...rest.map((issue) => problemOf(issue))] };
-  }
-  const outline = outlined.output;
+/** Everything that is wrong with a package, whether or not the app would accept it. */
+export function problemsOf(result: PackageResult): Problem[] {
+  return result.ok ? [...result.droppedFields, ...result.skipped] : result.problems;
+}
 
-  const problems: Problem[] = [];
+function* checkPackage(json: unknown): Work<PackageResult> {
+  const faults: Faults = { records: [], fields: [] };
+  const problems = faults.records;
+  const outline = readRecord(json, schemas.outlineSchema, faults);
+  if (!outline) return { ok: false, problems: [problems[0]!] };
+
   const readList = <Entry extends object>(
     list: "areas" | "wasteTypes" | "items" | "faqs" | "notices" | "dayNotes",
     schema: v.GenericSchema<unknown, Entry>,
     faultOf?: (entry: Entry) => Problem | undefined,
-  ) => readRecords(list, outline[list] ?? [], schema, problems, faultOf);
+  ) => readRecords(list, outline[list] ?? [], schema, faults, faultOf);
 
   if (outline.calendarTo < outline.calendarFrom) {
     problems.push({ code: "reversedRange", path: "calendarTo", found: outline.calendarTo });
@@ -70,39 +76,7 @@ export function* checkPackage(json: unknown): Work<PackageResult> {
     notices: yield* readList("notices", schemas.noticeSchema),
     dayNotes: yield* readList("dayNotes", schemas.dayNoteSchema),
   };
-  return { ok: true, content, skipped: problems };
-}
-
-/** The sound records of a list. Each of the others adds one problem. */
-function* readRecords<Entry extends { id?: string }>(
-  list: string,
-  records: unknown[],
-  schema: v.GenericSchema<unknown, Entry>,
-  problems: Problem[],
-  faultOf?: (entry: Entry) => Problem | undefined,
-): Work<Entry[]> {
-  const entries: Entry[] = [];
-  const ids = new Set<string>();
-  for (let index = 0; index < records.length; index++) {
-    if (index % RECORDS_PER_STEP === 0) yield;
-    const result = v.safeParse(schema, records[index]);
-    if (!result.success) {
-      problems.push(problemOf(result.issues[0], `${list}[${index}]`));
-      continue;
-    }
-    const { id } = result.output;
-    const fault: Problem | undefined =
-      id !== undefined && ids.has(id)
-        ? { code: "duplicateId", path: "id", found: id }
-        : faultOf?.(result.output);
-    if (fault) {
-      problems.push({ ...fault, path: `${list}[${index}].${fault.path}` });
-      continue;
-    }
-    if (id !== undefined) ids.add(id);
-    entries.push(result.output);
-  }
-  return entries;
+  return { ok: true, content, skipped: problems, droppedFields: faults.fields };
 }
 
 function unknownTypeOf(item: Item, typeIds: Set<string>): Problem | undefined {
@@ -112,13 +86,6 @@ function unknownTypeOf(item: Item, typeIds: Set<string>): Problem | undefined {
   const found = item.otherWasteTypeIds?.find((id) => !typeIds.has(id));
   if (found !== undefined) return { code: "unknownWasteType", path: "otherWasteTypeIds", found };
   return undefined;
-}
-
-function problemOf(issue: v.BaseIssue<unknown>, within?: string): Problem {
-  const path = [within, v.getDotPath(issue)].filter(Boolean).join(".");
-  return issue.input === undefined
-    ? { code: "missing", path }
-    : { code: "invalid", path, found: issue.input };
 }
 
 function parseJson(text: string): unknown {

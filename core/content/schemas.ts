@@ -35,10 +35,8 @@ const time = v.pipe(v.string(), v.check<string>(isTime));
 const instant = v.pipe(v.string(), v.check(isInstant));
 const version = v.pipe(v.number(), v.safeInteger(), v.minValue(0));
 const records = v.custom<unknown[]>(Array.isArray);
-// A faulty translation falls back to the original text, as a missing one does.
-const translations = v.fallback(
-  v.optional(v.record(v.string(), v.record(v.string(), v.union([v.string(), texts])))),
-  undefined,
+const translations = optional(
+  v.record(v.string(), v.record(v.string(), v.union([v.string(), texts]))),
 );
 
 export const versionFileSchema = v.object({ version });

@@ -1,11 +1,12 @@
 import { describeProblem } from "@core/content/problems";
+import { problemsOf } from "@core/content/readPackage";
 import type { ContentPackage } from "@core/content/types";
 import type { Language } from "@core/language";
 
 import { readStoredPackage } from "../output/contentFolder";
 import type { Report } from "../report";
 
-/** A folder's package as the app would hold it. Whatever the app would refuse is reported. */
+/** A folder's package as the app would hold it. Whatever it would leave out is reported. */
 export async function openContent(
   folder: string,
   language: Language,
@@ -16,7 +17,7 @@ export async function openContent(
     report.error("noPackage", {}, { path: folder });
     return undefined;
   }
-  for (const problem of result.ok ? result.skipped : result.problems) {
+  for (const problem of problemsOf(result)) {
     report.error("packageProblem", {}, { reason: describeProblem(problem, language) });
   }
   return result.ok ? result.content : undefined;
