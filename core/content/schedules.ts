@@ -23,6 +23,12 @@ type ScheduleSource = Pick<
   "calendarFrom" | "calendarTo" | "areas" | "wasteTypes" | "collectionDays"
 >;
 
+/** A list of type ids in a tree of them, which finds a row's list without building a key. */
+interface TypeListNode {
+  position?: string;
+  longer: Map<string, TypeListNode>;
+}
+
 const ROWS_PER_STEP = 2000;
 
 /** For each area, the id its rows are filed under. An area whose sharing leads nowhere is absent. */
@@ -40,41 +46,69 @@ export function scheduleOwners(areas: Area[]): Map<string, string> {
 }
 
 export function* indexSchedules(content: ScheduleSource): Work<ScheduleIndex> {
-  const dates = new Pool<Day>();
-  const typeLists = new Pool<string[]>();
-  const rowsByArea = new Map<string, number[]>();
+  const { collectionDays, calendarFrom, calendarTo } = content;
+  const dates: Day[] = [];
+  const typeLists: string[][] = [];
+  // Positions are kept as text, which joins faster than numbers.
+  const datePositions = new Map<Day, string>();
+  const emptyList: TypeListNode = { longer: new Map() };
+  const rowsByArea = new Map<string, string[]>();
 
-  function addRow({ areaId, date, wasteTypeIds }: CollectionDay): void {
-    if (date < content.calendarFrom || date > content.calendarTo) return;
-    let rows = rowsByArea.get(areaId);
-    if (!rows) rowsByArea.set(areaId, (rows = []));
-    const typeKey = wasteTypeIds.length === 1 ? wasteTypeIds[0]! : wasteTypeIds.join("\0");
-    rows.push(dates.add(date, date), typeLists.add(typeKey, wasteTypeIds));
+  function addRows(start: number, end: number): void {
+    let lastAreaId: string | undefined;
+    let rows: string[] = [];
+    for (let index = start; index < end; index++) {
+      const { areaId, date, wasteTypeIds } = collectionDays[index]!;
+      let datePosition = datePositions.get(date);
+      if (datePosition === undefined) {
+        if (date < calendarFrom || date > calendarTo) continue;
+        datePositions.set(date, (datePosition = String(dates.push(date) - 1)));
+      }
+      let list = emptyList;
+      for (let at = 0; at < wasteTypeIds.length; at++) {
+        list = list.longer.get(wasteTypeIds[at]!) ?? lengthen(list, wasteTypeIds[at]!);
+      }
+      list.position ??= String(typeLists.push(wasteTypeIds) - 1);
+      // An area's rows usually stand together.
+      if (areaId !== lastAreaId) {
+        lastAreaId = areaId;
+        rows = rowsByArea.get(areaId) ?? [];
+        rowsByArea.set(areaId, rows);
+      }
+      rows.push(datePosition, list.position);
+    }
   }
 
-  for (let index = 0; index < content.collectionDays.length; index++) {
-    if (index % ROWS_PER_STEP === 0) yield;
-    addRow(content.collectionDays[index]!);
+  for (let start = 0; start < collectionDays.length; start += ROWS_PER_STEP) {
+    yield;
+    addRows(start, Math.min(start + ROWS_PER_STEP, collectionDays.length));
   }
 
-  const schedules = new Pool<string>();
+  const schedules = new Map<string, number>();
   const positionByOwner = new Map<string, number>();
   for (const [areaId, rows] of rowsByArea) {
     yield;
     const packed = rows.join(",");
-    positionByOwner.set(areaId, schedules.add(packed, packed));
+    if (!schedules.has(packed)) schedules.set(packed, schedules.size);
+    positionByOwner.set(areaId, schedules.get(packed)!);
   }
 
   return {
-    dates: dates.values,
-    typeLists: typeLists.values,
+    dates,
+    typeLists,
     typeOrder: inSortOrder(content.wasteTypes).map((type) => type.id),
-    schedules: schedules.values,
+    schedules: [...schedules.keys()],
     areas: [...scheduleOwners(content.areas)].flatMap(([areaId, owner]): [string, number][] => {
       const position = positionByOwner.get(owner);
       return position === undefined ? [] : [[areaId, position]];
     }),
   };
+}
+
+function lengthen(list: TypeListNode, typeId: string): TypeListNode {
+  const longer: TypeListNode = { longer: new Map() };
+  list.longer.set(typeId, longer);
+  return longer;
 }
 
 /** An area's schedule, or `null` when the package has no rows for it. */
@@ -101,16 +135,4 @@ export function scheduleAt(index: ScheduleIndex, position: number): Schedule {
 
 export function inSortOrder<Entry extends { sortOrder: number }>(entries: Entry[]): Entry[] {
   return [...entries].sort((a, b) => a.sortOrder - b.sortOrder);
-}
-
-/** Keeps one value for each key and answers with its position. */
-class Pool<Value> {
-  readonly values: Value[] = [];
-  private readonly positions = new Map<string, number>();
-
-  add(key: string, value: Value): number {
-    let position = this.positions.get(key);
-    if (position === undefined) this.positions.set(key, (position = this.values.push(value) - 1));
-    return position;
-  }
 }
