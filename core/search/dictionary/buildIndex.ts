@@ -5,9 +5,17 @@ import type { Work } from "../../work";
 import { normalize } from "../normalize";
 import { commonSpelling, KANJI, wholeKey, withoutPunctuation } from "./fold";
 import { addTo, GramIndex } from "./gramIndex";
-import { headWords, katakanaWords, keepsItsMeaning, secondNames, titleOf } from "./headWords";
+import {
+  headWords,
+  isEnding,
+  katakanaWords,
+  keepsItsMeaning,
+  secondNames,
+  titleOf,
+} from "./headWords";
 import { KanjiReadings } from "./kanjiReadings";
 import { addPhrase, isSpaced } from "./phrases";
+import { synonymsByReading } from "./synonyms";
 import type { DictionaryIndex, Entry, Role, Term } from "./types";
 
 /** An item's name and reading, taken apart. */
@@ -38,12 +46,14 @@ export function* buildDictionaryIndex(items: Item[]): Work<DictionaryIndex> {
     yield;
   }
 
+  const readings = yield* KanjiReadings.learn(lessons);
   const index: DictionaryIndex = {
     grams: new GramIndex(),
     heads: new Map(),
     loanwords,
     phrases: { byWord: new Map(), vocabulary: new Map() },
-    readings: yield* KanjiReadings.learn(lessons),
+    synonyms: synonymsByReading(readings),
+    readings,
   };
   for (const naming of namings) {
     addNames(index, naming);
@@ -65,7 +75,7 @@ function takeApart(item: Item, order: number): Naming {
   const bareTitle = withoutPunctuation(normalize(title));
   const titleReading = titleOf(reading);
   return {
-    entry: { item, order, name, terms: [] },
+    entry: { item, order, name, titleLength: title.length, terms: [] },
     title,
     bareTitle,
     reading,
@@ -84,10 +94,10 @@ function addTerm(index: DictionaryIndex, term: Term): void {
   if (!text) return;
   entry.terms.push(term);
 
-  if (role === "title" || role === "part" || role === "head" || role === "compound") {
+  if (role === "title" || role === "part" || isEnding(role)) {
     addTo(index.heads, term.key, term);
   }
-  if (role === "head" || role === "compound") return;
+  if (isEnding(role)) return;
   index.grams.add(term);
   const common = commonSpelling(text);
   if (common !== text) addTerm(index, makeTerm(entry, "variant", common, term.written, term.alias));

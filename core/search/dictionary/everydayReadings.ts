@@ -14,6 +14,7 @@ const WORDS = `
   焜炉:こんろ 煉瓦:れんが
   電池:でんち 電球:でんきゅう 新聞:しんぶん 雑誌:ざっし 包丁:ほうちょう 時計:とけい
   毛布:もうふ 自転車:じてんしゃ 蛍光灯:けいこうとう 牛乳:ぎゅうにゅう 段:だん 服:ふく
+  本:ほん 花:はな 草:くさ 魚:さかな
 `;
 
 export const EVERYDAY_READINGS: ReadonlyMap<string, string> = new Map(

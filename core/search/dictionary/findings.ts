@@ -1,3 +1,4 @@
+import { typicality } from "./kinds";
 import type { DictionaryRank, Entry, Role, Term } from "./types";
 
 /** The order of the list. Within a tier, the lower cost comes first. */
@@ -30,7 +31,7 @@ export const ROLE_COST: Record<Role, number> = {
   part: 4,
   variant: 5,
   head: 6,
-  compound: 7,
+  compound: 6,
 };
 
 export interface Match {
@@ -38,6 +39,8 @@ export interface Match {
   rank: DictionaryRank;
   tier: number;
   cost: number;
+  /** Set by `sorted`. */
+  typicality: number;
   needles: string[];
 }
 
@@ -54,24 +57,29 @@ export class Findings {
   add(term: Term, rank: DictionaryRank, tier: number, cost: number, needles: string[]): void {
     const best = this.matches.get(term.entry);
     if (best && (best.tier < tier || (best.tier === tier && best.cost <= cost))) return;
-    this.matches.set(term.entry, { term, rank, tier, cost, needles });
+    this.matches.set(term.entry, { term, rank, tier, cost, typicality: 0, needles });
     this.hasThing ||= namesTheThing(tier);
   }
 
-  /** Among equals, the bin that most of them go in comes first, and then the plainest name. */
+  /**
+   * Among equals, the most usual item comes first, then the bin that most of them go in, and then
+   * the plainest name.
+   */
   sorted(): Match[] {
     const matches = [...this.matches.values()];
     const votes = new Map<string, number>();
-    for (const { term, tier } of matches) {
-      const bin = term.entry.item.wasteTypeId;
-      if (namesTheThing(tier) || tier === TIER.compoundEnd)
-        votes.set(bin, (votes.get(bin) ?? 0) + 1);
+    for (const match of matches) {
+      if (!namesTheThing(match.tier) && match.tier !== TIER.compoundEnd) continue;
+      const bin = match.term.entry.item.wasteTypeId;
+      votes.set(bin, (votes.get(bin) ?? 0) + 1);
+      match.typicality = typicality(match.term);
     }
     const votesFor = ({ term }: Match): number => votes.get(term.entry.item.wasteTypeId) ?? 0;
     return matches.sort(
       (a, b) =>
         a.tier - b.tier ||
         a.cost - b.cost ||
+        b.typicality - a.typicality ||
         votesFor(b) - votesFor(a) ||
         a.term.entry.name.length - b.term.entry.name.length ||
         a.term.entry.order - b.term.entry.order,

@@ -2,6 +2,7 @@ import { plainKana } from "../kana";
 import { normalize } from "../normalize";
 import { EVERYDAY_READINGS } from "./everydayReadings";
 import { isKanji, withoutPunctuation } from "./fold";
+import type { Role } from "./types";
 
 /** A stretch of a title, by offsets into it once its punctuation is gone. */
 export interface HeadWord {
@@ -25,6 +26,7 @@ export const MAX_TITLE_LENGTH = 100;
 /** A known word this long is not inside a longer one by chance. */
 const SURE_FIRST_WORD = 3;
 const SURE_LAST_WORD = 4;
+const NO_LOANWORDS = new Set<string>();
 const NEVER_FIRST = /^[ぁぃぅぇぉっゃゅょんァィゥェォッャュョンー々]/;
 
 /** A name without its brackets, in one width but with its katakana, which show where words end. */
@@ -70,8 +72,25 @@ export function headWords(title: string, loanwords: Set<string>): HeadWord[] {
 
 /** Whether the end of a compound is still the thing: 雨傘 is a かさ, but 灯油 is no あぶら. */
 export function keepsItsMeaning(written: string, kana: string): boolean {
+  return (written.length > 1 || EVERYDAY_READINGS.has(written)) && isReadAsAlone(written, kana);
+}
+
+/** False when an everyday word is read otherwise than it is on its own. */
+export function isReadAsAlone(written: string, kana: string): boolean {
   const alone = EVERYDAY_READINGS.get(written);
-  return alone ? plainKana(alone) === plainKana(kana) : written.length > 1;
+  return !alone || plainKana(alone) === plainKana(kana);
+}
+
+/** Whether the last characters of a text are a word, going by its scripts and qualifiers alone. */
+export function endsInWord(text: string, length: number): boolean {
+  const bare = withoutPunctuation(text.normalize("NFKC"));
+  const at = bare.length - length;
+  return at > 0 && roleOfEnding(bare.slice(0, at), bare.slice(at), NO_LOANWORDS) !== null;
+}
+
+/** Whether a term is only the end of a longer name. */
+export function isEnding(role: Role): boolean {
+  return role === "head" || role === "compound";
 }
 
 function hasQualifier(part: string): boolean {
@@ -101,11 +120,11 @@ function roleOfEnding(
   if (from !== to || to === "kanji") return "compound";
   // Inside a run of katakana, only a word known from other names shows a boundary.
   const first = normalize(/[ァ-ヴー]+$/.exec(before)?.[0] ?? "");
-  const startsWithWord = loanwords.has(first);
-  const endsInWord = loanwords.has(normalize(ending));
+  const startsWithLoanword = loanwords.has(first);
+  const endsInLoanword = loanwords.has(normalize(ending));
   const isBoundary =
-    (startsWithWord && (endsInWord || first.length >= SURE_FIRST_WORD)) ||
-    (endsInWord && first.length > 1 && ending.length >= SURE_LAST_WORD);
+    (startsWithLoanword && (endsInLoanword || first.length >= SURE_FIRST_WORD)) ||
+    (endsInLoanword && first.length > 1 && ending.length >= SURE_LAST_WORD);
   return isBoundary ? "compound" : null;
 }
 

@@ -1,6 +1,7 @@
 import { END, isKanji, soundKey, START, withoutPunctuation } from "./fold";
 import { ROLE_COST } from "./findings";
 import { plainKana } from "../kana";
+import { withCounterparts } from "./kinds";
 import type { DictionaryIndex, Term } from "./types";
 
 /** In a word this long, other voicing is the same word: だな in 本棚. In a short one it is not. */
@@ -19,7 +20,10 @@ export function soundAlikes(index: DictionaryIndex, text: string): Term[] {
 export function sameWords(index: DictionaryIndex, text: string): Term[] {
   const bare = withoutPunctuation(text);
   const terms = soundAlikes(index, bare).filter((term) => term.bare === bare);
-  for (const kana of index.readings.spell(bare)) {
+  const spellings = index.readings.spell(bare);
+  for (const kana of spellings) {
+    // 板 is ぱん only in a compound, and never パン.
+    if (bare.length === 1 && kana !== spellings[0] && index.loanwords.has(kana)) continue;
     const isLong = kana.length >= MIN_LENGTH_TO_IGNORE_VOICING;
     for (const term of soundAlikes(index, kana)) {
       const readsAlike = isLong ? plainKana(term.bare) === plainKana(kana) : term.bare === kana;
@@ -28,7 +32,7 @@ export function sameWords(index: DictionaryIndex, text: string): Term[] {
       if (readsAlike && !isHomophone) terms.push(term);
     }
   }
-  return terms;
+  return withCounterparts(terms);
 }
 
 function hasOwnKanji(text: string, other: string): boolean {
@@ -55,3 +59,6 @@ export function wholeWordCost(term: Term, rivals: Term[]): number {
  */
 export const OWN_TITLE_COST =
   ROLE_COST.alias + (ROLE_COST.compound + 0.5) / (ROLE_COST.compound + 2);
+
+/** The cost of a word that only aliases end in, which follows every word of a name. */
+export const ALIAS_HEAD_COST = ROLE_COST.compound + 1;

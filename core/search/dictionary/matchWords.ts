@@ -1,6 +1,7 @@
 import { kanaSpellings } from "../romaji";
 import { type Findings, TIER } from "./findings";
 import { innerKey, KANJI, soundKey, withoutPunctuation } from "./fold";
+import { isEnding } from "./headWords";
 import { materialFit, splitMaterial } from "./materials";
 import { SYNONYMS } from "./synonyms";
 import type { DictionaryIndex, Entry, Term } from "./types";
@@ -115,10 +116,9 @@ function locate({ terms }: Entry, word: Word): { cost: number; term: Term | unde
 }
 
 function costIn({ bare, role, alias }: Term, text: string, mustBeHead: boolean): number {
-  const isEnding = role === "head" || role === "compound";
   if (bare === text)
-    return alias !== undefined ? COST.isAlias : isEnding ? COST.isHead : COST.isName;
+    return alias !== undefined ? COST.isAlias : isEnding(role) ? COST.isHead : COST.isName;
   if (alias !== undefined) return !mustBeHead || bare.endsWith(text) ? COST.inAlias : Infinity;
   const isNegated = NEGATED.test(bare.slice(bare.indexOf(text) + text.length));
-  return isEnding || mustBeHead || isNegated ? Infinity : COST.inName;
+  return isEnding(role) || mustBeHead || isNegated ? Infinity : COST.inName;
 }

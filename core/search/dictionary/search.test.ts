@@ -92,6 +92,54 @@ test("a name without its brackets beats another item's alias, but not a whole na
   expect(found).toEqual([...stoves].reverse());
 });
 
+describe("a general word finds the thing before what only begins like it", () => {
+  const aliases = (...words) => ({ aliases: words });
+  const city = build([
+    item("本棚", "ほんだな"),
+    item("書籍", "しょせき"),
+    item("ペンキ", "ぺんき"),
+    item("筆記用具", "ひっきようぐ", "", aliases("ボールペン")),
+    item("陶製のびん", "とうせいのびん"),
+    item("酒びん", "さけびん", "", aliases("ワインびん", "焼酎のびん", "梅酒びん")),
+    item("缶(飲料用以外)", "かんいんりょうよういがい"),
+    item("アルミ缶(飲料用)", "あるみかんいんりょうよう", "", aliases("あき缶")),
+    item("ペンキの空き缶", "ぺんきのあきかん"),
+    item("インク瓶", "いんくびん"),
+    item("トナー", "となー", "", aliases("詰め替えインク", "プリンターのインク")),
+    item("糸巻き", "いとまき"),
+    item("釣り竿", "つりざお", "", aliases("釣り竿の糸", "細い糸")),
+    item("肉たたき", "にくたたき"),
+    item("生ごみ", "なまごみ"),
+    item("歯ブラシ", "はぶらし"),
+    item("歯ブラシ立て", "はぶらしたて"),
+    item("外包装", "がいほうそう", "", aliases("ハブラシ")),
+    item("なべ(陶器製)", "なべとうきせい"),
+    item("なべ(アルミ製)", "なべあるみせい", "", aliases("片手なべ", "圧力なべ", "中華なべ")),
+  ]);
+  const names = (query) => searchDictionary(city, query).results.map((hit) => hit.item.name);
+
+  test.each([
+    ["by a synonym", "本", "書籍"],
+    ["by a synonym in kana", "ほん", "書籍"],
+    ["by a synonym that is an alias", "ペン", "筆記用具"],
+    ["as food", "肉", "生ごみ"],
+    ["with the most kinds among its aliases", "瓶", "酒びん"],
+    ["with the most kinds, among titles", "なべ", "なべ(アルミ製)"],
+    ["before the exception to it", "缶", "アルミ缶(飲料用)"],
+    ["before the exception, in a question", "缶の捨て方", "アルミ缶(飲料用)"],
+    ["by an alias in another script", "空き缶", "アルミ缶(飲料用)"],
+    ["by the end of several aliases", "インク", "トナー"],
+    ["by the end of several aliases, in a question", "インクの捨て方", "トナー"],
+    ["but not by the name of a part", "糸", "糸巻き"],
+  ])("%s: %s", (_rule, query, name) => {
+    expect(names(query)[0]).toBe(name);
+  });
+
+  test("but not by an alias that is only associated with its item", () => {
+    expect(names("歯ブラシ")).toEqual(["歯ブラシ", "歯ブラシ立て", "外包装"]);
+  });
+});
+
 test("filters on every type of an item", () => {
   const ids = (wasteTypeId) => hitsIn(index, "かさ", { wasteTypeId }).map((hit) => hit.item.id);
   expect(ids("metal")).toEqual(["傘", "傘立て"]);
@@ -179,5 +227,10 @@ describeWithRealData("Kawasaki", () => {
     expect(first("傘")).toBe("かさ");
     expect(first("鍋")).toMatch(/^なべ\(/);
     expect(first("電池")).toMatch(/^乾?電池\(/);
+    const bin = (query) => hitsIn(city, query)[0].item.wasteTypeId;
+    for (const query of ["瓶", "びん", "空き瓶"]) expect(bin(query)).toBe("glass_bottle");
+    for (const query of ["缶", "空き缶"]) expect(bin(query)).toBe("beverage_can");
+    for (const query of ["ペン", "花", "草", "パン"]) expect(bin(query)).toBe("burnable");
+    expect(bin("本")).toBe("group");
   });
 });

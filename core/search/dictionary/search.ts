@@ -3,15 +3,16 @@ import { normalize } from "../normalize";
 import { readRomaji } from "../romaji";
 import { Findings, type Match, TIER } from "./findings";
 import { JAPANESE, commonSpelling } from "./fold";
-import { sameWords, soundAlikes } from "./lookup";
+import { aliasHeads } from "./kinds";
+import { ALIAS_HEAD_COST, sameWords, soundAlikes } from "./lookup";
 import { matchLiteral } from "./matchLiteral";
 import { guessPhrases, matchPhrases } from "./matchPhrases";
 import { matchRelated } from "./matchRelated";
 import { matchPartOfWord, matchWholeWord } from "./matchSpelling";
+import { matchThing } from "./matchThing";
 import { matchTypo } from "./matchTypo";
 import { matchWords } from "./matchWords";
 import { subjectsOf } from "./question";
-import { SYNONYMS } from "./synonyms";
 import type { DictionaryHit, DictionaryIndex, DictionaryResults } from "./types";
 
 /** Only this much of a pasted text is searched loosely. */
@@ -32,6 +33,7 @@ export function searchDictionary(
   const found = new Findings();
   if (typed) {
     matchLiteral(index, found, typed);
+    matchThing(index, found, typed);
     matchLoosely(index, found, query.trim().slice(0, MAX_LOOSE_LENGTH));
   }
 
@@ -65,9 +67,12 @@ function matchLoosely(index: DictionaryIndex, found: Findings, query: string): v
     matchPartOfWord(index, found, spelling, { isRomaji: isLatin, isCompleted: true });
   }
   for (const spelling of [...spellings, ...index.readings.spell(text).slice(0, 1)]) {
-    for (const synonym of SYNONYMS.get(spelling) ?? []) {
+    for (const synonym of index.synonyms.get(spelling) ?? []) {
       matchWholeWord(index, found, synonym, "synonym", TIER.synonym);
     }
+  }
+  for (const term of found.hasThing ? [] : aliasHeads(index, text)) {
+    found.add(term, "spelling", TIER.compoundEnd, ALIAS_HEAD_COST, [text]);
   }
   if (!found.hasThing || subject !== text) matchWords(index, found, subject);
   if (found.hasThing || found.size >= ENOUGH_RESULTS) return;

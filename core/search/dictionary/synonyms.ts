@@ -1,5 +1,6 @@
 import { normalize } from "../normalize";
 import { addTo } from "./gramIndex";
+import type { KanjiReadings } from "./kanjiReadings";
 
 /** Everyday words for one thing. Model-written. */
 const SAME_THING = `
@@ -8,8 +9,8 @@ const SAME_THING = `
   服 衣類 衣服 洋服 古着 | 靴 シューズ スニーカー | かばん バッグ | 本 書籍 | 着物 和服
   机 デスク | いす チェア チェアー | 棚 ラック シェルフ | たんす チェスト | 鏡 ミラー
   じゅうたん カーペット ラグ | 毛布 ブランケット | 枕 ピロー | 傘 アンブレラ | 時計 クロック ウォッチ
-  蛍光灯 蛍光管 蛍光ランプ | 充電池 充電式電池 小型充電式電池 リチウムイオン電池 モバイルバッテリー 
-  コード ケーブル | ペン ボールペン
+  蛍光灯 蛍光管 蛍光ランプ | 充電池 充電式電池 小型充電式電池 リチウムイオン電池 モバイルバッテリー
+  コード ケーブル | ペン ボールペン | 花 生花 切り花 | 草 雑草 | 葉 落ち葉 葉っぱ
   スプレー缶 エアゾール缶 | ガスボンベ カセットボンベ ガス缶 | 空き缶 缶 | 空きびん びん ガラスびん
   ペットボトル PETボトル | 牛乳パック 紙パック | 段ボール ダンボール箱 | 新聞 新聞紙 | チラシ 広告
   生ごみ 残飯 食べ残し 野菜くず | 食用油 天ぷら油 サラダ油 廃油 | おむつ 紙おむつ
@@ -36,6 +37,10 @@ const ALIKE = `
   写真 フォト | 水 ウォーター | 油 オイル | 花 フラワー
 `;
 
+/** Dictionaries list these as kitchen waste, and by name only their packaging. Model-written. */
+const FOODS = "肉 魚 野菜 果物 パン ご飯 ごはん 米 卵 骨 食べ物 食品";
+const FOOD_WASTE = ["生ごみ", "残飯"];
+
 /** Each word, normalised, with the others of its groups. */
 function tabulate(...lists: string[]): Map<string, string[]> {
   const table = new Map<string, string[]>();
@@ -44,6 +49,17 @@ function tabulate(...lists: string[]): Map<string, string[]> {
     for (const word of words) {
       for (const other of words) if (other !== word) addTo(table, word, other);
     }
+  }
+  return table;
+}
+
+/** What to look for in place of a whole query, which may be in kana: ほん gives 書籍. */
+export function synonymsByReading(readings: KanjiReadings): Map<string, string[]> {
+  const table = new Map(SYNONYMS);
+  for (const food of FOODS.split(" ")) table.set(normalize(food), FOOD_WASTE);
+  for (const [word, others] of [...table]) {
+    const [kana] = readings.spell(word);
+    if (kana && kana.length > 1 && !table.has(kana)) table.set(kana, others);
   }
   return table;
 }

@@ -71,6 +71,8 @@ export interface Entry {
   order: number;
   /** Normalised. */
   name: string;
+  /** The length of its name without brackets. */
+  titleLength: number;
   terms: Term[];
 }
 
@@ -100,5 +102,7 @@ export interface DictionaryIndex {
   /** Each run of katakana in a name, normalised. They show where the words in a compound end. */
   loanwords: Set<string>;
   phrases: PhraseIndex;
+  /** Other everyday words for each word, which may be in kanji or in kana. */
+  synonyms: Map<string, string[]>;
   readings: KanjiReadings;
 }
