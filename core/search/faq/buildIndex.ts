@@ -4,6 +4,7 @@ import { LANGUAGES } from "../../language";
 import type { Work } from "../../work";
 import { normalize } from "../normalize";
 import { contentWords } from "./english";
+import { findGeneralFaqs } from "./generalFaqs";
 import { gramKey, NO_GRAM } from "./grams";
 import { KATAKANA } from "./letters";
 import { type Lexicon, readLexicon } from "./lexicon";
@@ -13,14 +14,20 @@ import { weighQuestions } from "./questionFit";
 export const FIELD_NAMES = ["question", "keywords", "answer"] as const;
 export type FieldName = (typeof FIELD_NAMES)[number];
 
-export interface FaqIndex {
-  faqs: Faq[];
+/** What it takes to split a text into terms. */
+export interface Vocabulary {
   fields: Record<FieldName, Field>;
+  lexicon: Lexicon;
+  /** Those of every field. */
+  loanwords: Set<string>;
+}
+
+export interface FaqIndex extends Vocabulary {
+  faqs: Faq[];
   /** See `weighQuestions`. */
   questionWeights: Float64Array;
-  lexicon: Lexicon;
-  /** The words that the FAQs write in katakana, normalised. */
-  loanwords: Set<string>;
+  /** See `findGeneralFaqs`. */
+  generalFaqs: Set<number>;
 }
 
 /** About a millisecond of work for an interpreter. */
@@ -33,30 +40,36 @@ const LOANWORD = new RegExp(`[${KATAKANA}][${KATAKANA}ー]{2,}`, "g");
 
 /** Indexes the questions, keywords and answers, in every language that the app shows. */
 export function* buildFaqIndex(faqs: Faq[]): Work<FaqIndex> {
-  const loanwords = new Set<string>();
   const fields = {
-    question: yield* buildField(faqs, "question", loanwords),
-    keywords: yield* buildField(faqs, "keywords", loanwords),
-    answer: yield* buildField(faqs, "answer", loanwords),
+    question: yield* buildField(faqs, "question"),
+    keywords: yield* buildField(faqs, "keywords"),
+    answer: yield* buildField(faqs, "answer"),
   };
-  const questionWeights = yield* weighQuestions(fields.question);
-  return { faqs, fields, questionWeights, loanwords, lexicon: yield* readLexicon() };
+  const loanwords = new Set(Object.values(fields).flatMap((field) => [...field.loanwords.keys()]));
+  const vocabulary = { fields, loanwords, lexicon: yield* readLexicon() };
+  return {
+    ...vocabulary,
+    faqs,
+    questionWeights: yield* weighQuestions(fields.question),
+    generalFaqs: yield* findGeneralFaqs(vocabulary, faqs),
+  };
 }
 
-function* buildField(faqs: Faq[], name: FieldName, loanwords: Set<string>): Work<Field> {
-  const field: Field = { texts: [], relativeLengths: [], grams: new Map(), stems: new Map() };
-  const lengths: number[] = [];
-  let totalLength = 0;
-  let filled = 0;
+function* buildField(faqs: Faq[], name: FieldName): Work<Field> {
+  const field: Field = {
+    texts: [],
+    relativeLengths: relativeLengths(faqs, name),
+    grams: new Map(),
+    stems: new Map(),
+    loanwords: new Map(),
+  };
   let sinceYield = 0;
   for (const [position, faq] of faqs.entries()) {
     const versions = [faq, ...LANGUAGES.map((language) => localize(faq, language))];
     const normalized: string[] = [];
     for (const text of new Set(versions.flatMap((version) => version[name] ?? ""))) {
       for (const passage of text.match(PASSAGE) ?? [""]) {
-        const oneWidth = passage.normalize("NFKC");
-        normalized.push(addPassage(field, position, oneWidth));
-        for (const word of oneWidth.match(LOANWORD) ?? []) loanwords.add(normalize(word));
+        normalized.push(addPassage(field, position, passage.normalize("NFKC")));
         sinceYield += passage.length + FAQ_OVERHEAD;
         if (sinceYield < CHARACTERS_PER_STEP) continue;
         sinceYield = 0;
@@ -66,19 +79,22 @@ function* buildField(faqs: Faq[], name: FieldName, loanwords: Set<string>): Work
       normalized.push("\n");
     }
     field.texts.push(normalized.join(""));
-    const { length } = String(faq[name] ?? "");
-    lengths.push(length);
-    totalLength += length;
-    if (length > 0) filled++;
   }
-  // A FAQ with the field in a translation only counts as average.
-  field.relativeLengths = lengths.map((length) => (length * filled) / totalLength || 1);
   return field;
 }
 
-function addPassage({ grams, stems }: Field, position: number, passage: string): string {
+function relativeLengths(faqs: Faq[], name: FieldName): number[] {
+  const lengths = faqs.map((faq) => String(faq[name] ?? "").length);
+  const mean = lengths.reduce((sum, length) => sum + length, 0) / lengths.filter(Boolean).length;
+  // A FAQ with the field in a translation only counts as average.
+  return lengths.map((length) => length / mean || 1);
+}
+
+/** Returns the passage, normalised. */
+function addPassage({ grams, stems, loanwords }: Field, position: number, passage: string): string {
   const once = posting(position, 1);
   for (const { stem } of contentWords(passage)) count(stems, stem, once);
+  for (const word of passage.match(LOANWORD) ?? []) count(loanwords, normalize(word), once);
   const text = normalize(passage);
   let previous = 0;
   for (let at = 0; at < text.length; at++) {

@@ -1,4 +1,4 @@
-import type { FaqIndex } from "./buildIndex";
+import type { Vocabulary } from "./buildIndex";
 import { containsText } from "./postings";
 
 /** Two kana in a row occur by chance, so a shorter piece of an unknown word proves nothing. */
@@ -9,8 +9,8 @@ const NEVER_FIRST = "ーんっゃゅょぁぃぅぇぉ";
  * The longest pieces of normalised kana that some FAQ has. With no dictionary on the phone, the
  * FAQs' own text splits ぷらすちっくけーす into two words and finds most of a mistyped one.
  */
-export function knownPieces(index: FaqIndex, kana: string): string[] {
-  const fields = Object.values(index.fields);
+export function knownPieces(vocabulary: Vocabulary, kana: string): string[] {
+  const fields = Object.values(vocabulary.fields);
   const isKnown = (piece: string): boolean => fields.some((field) => containsText(field, piece));
   if (isKnown(kana)) return [kana];
   const pieces: string[] = [];

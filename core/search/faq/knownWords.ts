@@ -1,5 +1,5 @@
 import { normalize } from "../normalize";
-import type { FaqIndex } from "./buildIndex";
+import type { Vocabulary } from "./buildIndex";
 import { hasKanji, hasKatakana, isHiragana, isParticle } from "./letters";
 import type { Forms } from "./postings";
 
@@ -20,7 +20,7 @@ const ALWAYS_A_WORD = "ごみ";
 const SHORTEST_SAFE_LOANWORD = 4;
 
 /** Finds the known words and the fillers in an unbroken run of Japanese, longest first. */
-export function takeKnownWords({ lexicon, loanwords }: FaqIndex, run: string): KnownWords {
+export function takeKnownWords({ lexicon, loanwords }: Vocabulary, run: string): KnownWords {
   const folded = normalize(run);
   const found: KnownWords = { words: [], kanaWords: [], rest: "", hasFiller: false };
 

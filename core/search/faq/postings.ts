@@ -14,6 +14,8 @@ export interface Field {
   grams: Map<number, number[]>;
   /** Latin words and numbers. */
   stems: Map<string, number[]>;
+  /** Whole words in katakana, normalised. */
+  loanwords: Map<string, number[]>;
 }
 
 /** The ways in which a FAQ may write one thing. */
@@ -60,11 +62,14 @@ function findText(field: Field, needle: string, mustEndWord = false): Postings {
   for (let candidate = 0; candidate < total; candidate++) {
     const position = candidates ? candidates[candidate]! >> COUNT_BITS : candidate;
     const text = field.texts[position]!;
+    // The needle occurs no more often than its gram, so the rest of the text is often spared.
+    const most = candidates ? candidates[candidate]! & MAX_COUNT : MAX_COUNT;
     let count = 0;
-    for (let at = text.indexOf(needle); at >= 0 && count < MAX_COUNT;) {
-      const end = at + needle.length;
+    for (let end = 0; count < most;) {
+      const start = text.indexOf(needle, end);
+      if (start < 0) break;
+      end = start + needle.length;
       if (!mustEndWord || !hasKanji(text.charAt(end))) count++;
-      at = text.indexOf(needle, end);
     }
     if (count > 0) found.push(posting(position, count));
   }

@@ -114,6 +114,56 @@ describe("a question", () => {
   });
 });
 
+describe("a word for disposal", () => {
+  const general = makeFaq("general", "ごみの出し方を教えてください", "分けて処分します。");
+  const specific = [
+    makeFaq(
+      "piano",
+      "ピアノの捨て方は？",
+      "販売店が処分します。",
+      inEnglish("Throwing a piano away", "Put it out at a shop."),
+    ),
+    makeFaq("oil", "油は何ごみですか", "固めてごみに出します。"),
+  ];
+
+  test.each([
+    "ギターの捨て方",
+    "ぎたーのすてかた",
+    "まくらを捨てたい",
+    "仏壇を処分したい",
+    "靴の出し方",
+    "How do I throw away a guitar?",
+    "dispose of shoes",
+  ])("in %s brings only a FAQ on no particular thing", (query) => {
+    expect(idsIn(indexOf(specific), query)).toEqual([]);
+    expect(idsIn(indexOf([...specific, general]), query)).toEqual(["general"]);
+  });
+
+  test("does not bring other things along with the one that was named", () => {
+    expect(idsIn(indexOf(specific), "油の捨て方")).toEqual(["oil"]);
+  });
+
+  test("is looked for when nothing else is named", () => {
+    expect(idsIn(indexOf(specific), "どうやって捨てればいいですか")).toEqual(["piano"]);
+  });
+});
+
+describe("of two FAQs with the same words", () => {
+  const firstOf = (query, ...questions) =>
+    idsIn(
+      indexOf([...questions, "その他"].map((question) => makeFaq(question, question, "はい。"))),
+      query,
+    )[0];
+
+  test("the one that abbreviates a compound of the query comes first", () => {
+    expect(firstOf("市民税の期限は", "市の税の期限", "市税の期限は")).toBe("市税の期限は");
+  });
+
+  test("the one that names no other loanword comes first", () => {
+    expect(firstOf("料金はどうなりますか", "ピアノの料金", "これらの料金")).toBe("これらの料金");
+  });
+});
+
 describe("highlights", () => {
   const marked = (query, text) =>
     faqHighlightRanges(searchFaqs(index, query)[0], text).map(({ start, end }) =>

@@ -4,6 +4,7 @@ import { readRomaji } from "../romaji";
 import type { FaqIndex } from "./buildIndex";
 import { faqsWithAny, matchKeywords } from "./keywords";
 import { HIRAGANA, isHiragana, KANJI, KATAKANA } from "./letters";
+import { findResembling } from "./resembling";
 import { scoreFaqs } from "./score";
 import { readTerms, type Term, textTerm } from "./terms";
 
@@ -20,12 +21,6 @@ export interface FaqSearchOptions {
 
 /** No resident's question is longer. The rest of a pasted page would only cost time. */
 const MAX_QUERY_LENGTH = 300;
-/** A FAQ that answers less of the question than this has met it by chance. */
-const MIN_COVERAGE = 0.15;
-/** Common words alone do not answer a question whose rare words are missing. */
-const MIN_EVIDENCE = 0.8;
-const AMPLE_COVERAGE = 0.5;
-const MIN_SHARE_OF_BEST = 0.33;
 const MAX_ANSWERS = 20;
 /** The letters of a syllable that the keyboard has not yet turned into kana, as in でんｃ. */
 const UNFINISHED_SYLLABLE = new RegExp(
@@ -96,17 +91,9 @@ function match(index: FaqIndex, text: string): Matches | null {
   }
 
   const terms = containing.length > 0 ? [phrase, ...reading.terms] : reading.terms;
-  const { scores, coverage, evidence, hasWord } = scoreFaqs(index, terms);
-  const plausible: number[] = [];
-  let best = 0;
-  for (let position = 0; position < scores.length; position++) {
-    if (!hasWord[position] || coverage[position]! < MIN_COVERAGE) continue;
-    if (evidence[position]! < MIN_EVIDENCE && coverage[position]! < AMPLE_COVERAGE) continue;
-    plausible.push(position);
-    best = Math.max(best, scores[position]!);
-  }
-  const resembling = plausible.filter((position) => scores[position]! >= best * MIN_SHARE_OF_BEST);
+  const scored = scoreFaqs(index, terms);
+  const resembling = findResembling(index, terms, scored);
   return resembling.length + containing.length > 0
-    ? { containing, resembling, scores, terms }
+    ? { containing, resembling, scores: scored.scores, terms }
     : null;
 }
