@@ -28,7 +28,7 @@ const oneDay = (name, fields = {}) =>
     collectionDays: [{ areaId: "north-1", date: "2027-01-07", wasteTypeIds: ["a"] }],
     ...fields,
   });
-const firstFeed = (content) => [...feedsOf(content)][0].text;
+const firstFeed = (content) => [...feedsOf(content)][0].bytes.toString();
 
 test("an event is a whole day in any time zone, and keeps its UID through a change", () => {
   const [event] = eventsIn(firstFeed(oneDay("缶")));
@@ -78,8 +78,8 @@ describeWithRealData("Kawasaki's feeds", () => {
     const index = finish(indexSchedules(content));
     const names = new Map(content.wasteTypes.map((type) => [type.id, type.name]));
     const uids = new Set();
-    for (const { areaId, text } of feedsOf(content)) {
-      const events = eventsIn(text);
+    for (const { areaId, bytes } of feedsOf(content)) {
+      const events = eventsIn(bytes.toString());
       for (const { uid } of events) uids.add(uid);
       expect(events.map(({ start, summary }) => `${start} ${summary}`)).toEqual(
         Object.entries(scheduleOf(index, areaId)).map(
@@ -89,4 +89,17 @@ describeWithRealData("Kawasaki's feeds", () => {
     }
     expect(uids.size).toBe(content.collectionDays.length);
   }, 120_000);
+});
+
+test("areas that share a schedule have events of their own", () => {
+  const [area] = makePackage().areas;
+  const content = makePackage();
+  content.areas = [...content.areas, { ...area, id: "twin", sameScheduleAs: area.id }];
+  const feeds = new Map([...feedsOf(content)].map(({ areaId, bytes }) => [areaId, bytes]));
+  const [own, twin] = [area.id, "twin"].map((id) => eventsIn(feeds.get(id).toString()));
+  expect(twin.map((event) => event.summary)).toEqual(own.map((event) => event.summary));
+  const keysOf = (events) => [...new Set(events.map((event) => event.uid.split("-")[0]))];
+  expect(own.length).toBeGreaterThan(1);
+  expect(keysOf(own)).toHaveLength(1);
+  expect(keysOf([...own, ...twin])).toHaveLength(2);
 });

@@ -13,17 +13,19 @@ import { cached, groupBy } from "../collections";
 export interface Feed {
   areaId: string;
   /** An iCalendar file (RFC 5545). */
-  text: string;
+  bytes: Buffer;
 }
 
 const MAX_LINE_BYTES = 75;
+const EVENT_OPENING = "BEGIN:VEVENT\r\nUID:";
+const AREA_KEY_LENGTH = 20;
 const EPOCH_OF_SEQUENCE = Date.UTC(2020, 0, 1);
 
 /** Writes every area's feed into `folder`. It never overwrites, so no feed can replace another. */
 export function writeFeeds(content: ContentPackage, folder: string): void {
   mkdirSync(folder, { recursive: true });
-  for (const { areaId, text } of feedsOf(content)) {
-    writeFileSync(join(folder, feedFileName(areaId)), text, { flag: "wx" });
+  for (const { areaId, bytes } of feedsOf(content)) {
+    writeFileSync(join(folder, feedFileName(areaId)), bytes, { flag: "wx" });
   }
 }
 
@@ -39,15 +41,30 @@ export function* feedsOf(content: ContentPackage): Generator<Feed> {
   for (const areas of groups.values()) {
     const position = positions.get(areas[0]!.id);
     const schedule = position === undefined ? {} : scheduleAt(index, position);
-    const events = eventsOf(schedule, areas[0]!.deadlineTime);
+    const bodyFor = bodyWriter(eventsOf(schedule, areas[0]!.deadlineTime));
     for (const area of areas) {
       // An event is one area's day, so a change of types replaces it in the resident's calendar.
-      const areaKey = createHash("sha256").update(`${content.city?.name}\0${area.id}`);
-      const opening = `BEGIN:VEVENT\r\nUID:${areaKey.digest("hex").slice(0, 20)}-`;
-      const body = events.length > 0 ? opening + events.join(opening) : NO_EVENTS;
-      yield { areaId: area.id, text: `${headerOf(area, content)}${body}END:VCALENDAR\r\n` };
+      const hash = createHash("sha256").update(`${content.city?.name}\0${area.id}`).digest("hex");
+      const body = bodyFor(Buffer.from(hash.slice(0, AREA_KEY_LENGTH)));
+      yield { areaId: area.id, bytes: Buffer.concat([Buffer.from(headerOf(area, content)), body]) };
     }
   }
+}
+
+/** Encodes the events once, and answers with a function that puts an area's key in their UIDs. */
+function bodyWriter(events: string[]): (areaKey: Buffer) => Buffer {
+  const opening = `${EVENT_OPENING}${"0".repeat(AREA_KEY_LENGTH)}-`;
+  const components = events.length > 0 ? opening + events.join(opening) : NO_EVENTS;
+  const body = Buffer.from(`${components}END:VCALENDAR\r\n`);
+  const sizes = events.map((event) => opening.length + Buffer.byteLength(event));
+  return (areaKey) => {
+    let at = EVENT_OPENING.length;
+    for (const size of sizes) {
+      body.set(areaKey, at);
+      at += size;
+    }
+    return body;
+  };
 }
 
 /** A calendar must hold one component, and a time zone shows nothing. */

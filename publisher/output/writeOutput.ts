@@ -8,13 +8,15 @@ import { writeFeeds } from "./feeds";
 
 /** The version file goes last: an app that sees a new version must find its package. */
 const PUBLISHING_ORDER = [FEEDS_FOLDER, PACKAGE_FILE, VERSION_FILE];
+const STAGING_PREFIX = ".building-";
 
 /** Writes everything beside the old output, then swaps it in. If it throws, nothing changed. */
 export function writeOutput(out: string, content: ContentPackage, packageText: string): void {
   const created = fs.mkdirSync(out, { recursive: true });
   let staging: string | undefined;
   try {
-    staging = fs.mkdtempSync(join(out, ".building-"));
+    removeLeftovers(out);
+    staging = fs.mkdtempSync(join(out, STAGING_PREFIX));
     writeFeeds(content, join(staging, FEEDS_FOLDER));
     keepOtherFiles(join(out, FEEDS_FOLDER), join(staging, FEEDS_FOLDER));
     fs.writeFileSync(join(staging, PACKAGE_FILE), packageText);
@@ -25,6 +27,13 @@ export function writeOutput(out: string, content: ContentPackage, packageText: s
     throw error;
   } finally {
     if (staging) fs.rmSync(staging, { recursive: true, force: true });
+  }
+}
+
+/** A build that was interrupted leaves half its files, which would be uploaded with the rest. */
+function removeLeftovers(out: string): void {
+  for (const name of fs.readdirSync(out).filter((file) => file.startsWith(STAGING_PREFIX))) {
+    fs.rmSync(join(out, name), { recursive: true, force: true });
   }
 }
 
