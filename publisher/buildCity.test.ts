@@ -1,9 +1,18 @@
 import fs from "node:fs";
 import { join } from "node:path";
 
-import { describeFinding } from "./buildCity";
+import { describeFinding } from "./messages/describeFinding";
 import { starterWorkbook } from "./starter/starterWorkbook";
-import { build, citySheet, codes, folderOf, NOW, SHEETS, snapshotOf } from "./test-support/sheets";
+import {
+  build,
+  citySheet,
+  codes,
+  daysOf,
+  folderOf,
+  NOW,
+  SHEETS,
+  snapshotOf,
+} from "./test-support/sheets";
 
 const CANCEL = { "exceptions.csv": "date,action,wasteType\n2027-01-08,cancel,缶" };
 const [HEADER, NORTH, SOUTH] = SHEETS["schedule.csv"].split("\n");
@@ -103,6 +112,15 @@ test.each(
   [
     ["rulesWithoutType", "area,可燃,びん\n本町,月,第2水曜日"],
     ["rulesWithoutType", "area,缶の週,缶の曜日\n本町,1・3,月"],
+    ["rulesWithoutType", "area,可燃,缶,缶の頻度\n本町,月,水,月1回"],
+    ["rulesWithoutType", "area,可燃,びん\n本町,月,1/5・1/19"],
+    ["rulesWithoutType", "area,可燃,びん\n本町,月,水(午前)"],
+    ["areaInParts", "町名,範囲,曜日,種類\n本町,線路の北,月,可燃\n本町,線路の南,火,可燃"],
+    ["areaInParts", "区,地区,町名,曜日,種類\n北区,A,本町,月,可燃\n北区,B,本町,火,可燃"],
+    ["wrongWeekday", "町名,収集日,曜日,種類\n本町,2027/01/05,(水),可燃\n本町,月,,缶"],
+    ["wrongWeekday", "町名,収集日,曜日,種類\n本町,2027/01/05,Wed,可燃\n本町,月,,缶"],
+    ["brokenCsv", 'area,可燃\n"本町,月\n"新町",火'],
+    ["sheetTooLarge", `area,可燃\n${",".repeat(1_000_000)}`],
     ["noCollection", "area,可燃\n本町,なし"],
     ["emptyMonths", "area,可燃\n本町,20261201 20270105 20270302"],
     ["duplicateName", "area,可燃\n本町,月\n本町,火"],
@@ -114,6 +132,40 @@ test.each(
   ].map(([code, text]) => ({ code, text })),
 )("a schedule fails with $code", async ({ code, text }) => {
   expect(codes((await build({ "schedule.csv": text })).errors)).toEqual([code]);
+});
+
+test("columns that only number or describe an area's rows leave it whole", async () => {
+  const { content } = await build({
+    "schedule.csv": "No,町名,袋,曜日,種類\n1,本町,赤,月,可燃\n2,本町,赤,木,可燃\n3,本町,青,水,缶",
+  });
+  expect(daysOf(content, content.areas[0].id)).toMatchObject({
+    "2027-01-04": ["burn"],
+    "2027-01-06": ["cans"],
+    "2027-01-07": ["burn"],
+  });
+});
+
+test.each([
+  ["extraSeparator", "area,可燃,缶\n本町,月,木,\n新町,火,水", {}],
+  ["ruleInRemark", "area,可燃,備考\n本町,月,当面は休止", {}],
+  ["newYearCollection", "area,可燃\n本町,金", { day: "2027-01-01" }],
+  [
+    "typeStops",
+    "area,可燃,缶\n本町,月,20261202 20261216 20261230",
+    { type: "缶", day: "2026-12-30" },
+  ],
+])("a schedule is warned of %s", async (code, text, values) => {
+  const { warnings } = await build({ "schedule.csv": text });
+  expect(warnings.filter((warning) => warning.code === code)).toMatchObject([
+    { rows: [2], values },
+  ]);
+});
+
+test("the next build clears away an interrupted one", async () => {
+  const { out } = await build();
+  fs.mkdirSync(join(out, ".building-abc", "calendars"), { recursive: true });
+  await build(CANCEL, { out });
+  expect(fs.readdirSync(out).sort()).toEqual(["calendars", "package.json", "version.json"]);
 });
 
 test.each(["2027-01-06", "2028-04-01"])("the starter of %s builds as it is", async (today) => {

@@ -17,8 +17,6 @@ import { writeOutput } from "./output/writeOutput";
 import { Report, type Finding } from "./report";
 import { readSource } from "./source/readSource";
 
-export { describeFinding } from "./messages/describeFinding";
-
 export interface BuildOptions extends Permissions {
   /** A folder of sheets, or one workbook. */
   source: string;

@@ -39,7 +39,8 @@ export async function compileCity(
   const notices = readNotices(source.notices, city, areaNames, report);
   if (!range || !typeSheet || !planned || !areas) return undefined;
 
-  const calendar = planCalendar(planned, exceptionSheet, typeSheet.names.allIds, range, report);
+  const wasteTypes = typeSheet.types.map(({ type }) => type);
+  const calendar = planCalendar(planned, exceptionSheet, wasteTypes, range, report);
   if (!calendar) return undefined;
   const { exceptions } = exceptionSheet;
   if (planned.every((area) => area.sound)) checkExceptions(exceptions, calendar.outcomes, range);
@@ -55,7 +56,7 @@ export async function compileCity(
     city,
     calendarFeeds: true,
     areas,
-    wasteTypes: typeSheet.types.map(({ type }) => type),
+    wasteTypes,
     collectionDays: calendar.collectionDays,
     items,
     faqs,

@@ -4,7 +4,8 @@ import { join } from "node:path";
 
 import type { Day } from "@core/dates";
 
-import { buildCity, describeFinding } from "../publisher/buildCity";
+import { buildCity } from "../publisher/buildCity";
+import { describeFinding } from "../publisher/messages/describeFinding";
 import { fillDates } from "./fillDates";
 import { sampleDates } from "./sampleDates";
 

@@ -1,6 +1,6 @@
 import type { Day } from "../dates";
 import type { Work } from "../work";
-import type { Area, CollectionDay, ContentPackage } from "./types";
+import type { Area, ContentPackage } from "./types";
 
 /** One area's collections: its days in order, each with its type ids in the types' order. */
 export type Schedule = Record<Day, string[]>;

@@ -1,10 +1,9 @@
 import * as v from "valibot";
 
 import { isDay, isTime } from "../dates";
-import { ICON_KEYS, NOTICE_CATEGORIES, PICKUPS } from "./types";
+import { ICON_KEYS, MAX_UTC_OFFSET_MINUTES, NOTICE_CATEGORIES, PICKUPS } from "./types";
 
 const DEFAULT_COLOR = "#64748B";
-const MAX_UTC_OFFSET_MINUTES = 14 * 60;
 
 /** An optional field, which exporters also write as `null` or `""`. */
 function optional<Schema extends v.GenericSchema>(schema: Schema) {

@@ -22,6 +22,7 @@ export const ICON_KEYS = [
 ] as const;
 export const PICKUPS = ["scheduled", "onRequest", "notCollected"] as const;
 export const NOTICE_CATEGORIES = ["scheduleChange", "event", "general"] as const;
+export const MAX_UTC_OFFSET_MINUTES = 14 * 60;
 
 export type IconKey = (typeof ICON_KEYS)[number];
 export type Pickup = (typeof PICKUPS)[number];

@@ -9,10 +9,18 @@ export type Calendar = Map<Day, Set<string>>;
 export interface Outcome {
   /** For each exception that changed something, the days it changed. */
   changed: Map<Exception, Set<Day>>;
-  /** Exceptions that met a collection, even if a narrower one then decided. */
-  matched: Set<Exception>;
+  /** The days on which each exception met a collection, even if a narrower one then decided. */
+  matched: Map<Exception, Set<Day>>;
   /** Pairs that disagree about a collection, where neither clearly decides. */
-  conflicts: { first: Exception; second: Exception; day: Day }[];
+  conflicts: Pair[];
+  /** Collections that `first` puts on a day, and that stay although a later row clears that day. */
+  survivors: Pair[];
+}
+
+export interface Pair {
+  first: Exception;
+  second: Exception;
+  day: Day;
 }
 
 /** What one exception wants for one collection: the day it ends up on, or `null` for none. */
@@ -27,7 +35,7 @@ interface Claim {
  * Tuesday to Wednesday work in either order. Added and moved collections then join their days.
  */
 export function applyExceptions(calendar: Calendar, exceptions: Exception[]): Outcome {
-  const outcome: Outcome = { changed: new Map(), matched: new Set(), conflicts: [] };
+  const outcome: Outcome = { changed: new Map(), matched: new Map(), conflicts: [], survivors: [] };
   const leaving = new Map<Day, Claim[]>();
   const arriving = new Map<Day, Map<string, Claim[]>>();
   const arrive = (exception: Exception, to: Day, typeId: string): void => {
@@ -36,7 +44,8 @@ export function applyExceptions(calendar: Calendar, exceptions: Exception[]): Ou
   };
 
   function decide(claims: Claim[], day: Day, overrides: Overrides): Claim[] {
-    for (const { exception } of claims) outcome.matched.add(exception);
+    for (const { exception } of claims)
+      cached(outcome.matched, exception, () => new Set()).add(day);
     const rivalOf = (claim: Claim): Claim | undefined =>
       claims.find((other) => other.to !== claim.to && !overrides(claim.exception, other.exception));
     const winner = claims.find((claim) => !rivalOf(claim));
@@ -74,9 +83,17 @@ export function applyExceptions(calendar: Calendar, exceptions: Exception[]): Ou
 
   for (const [day, byType] of arriving) {
     for (const [typeId, claims] of byType) {
-      const cancels = leavingFrom(day, typeId).filter((claim) => claim.to === null);
+      const clearing = leavingFrom(day, typeId);
+      const cancels = clearing.filter((claim) => claim.to === null);
       const [winner] = decide([...claims, ...cancels], day, overridesOnArriving);
-      if (winner?.to) cached(calendar, day, () => new Set()).add(typeId);
+      if (!winner?.to) continue;
+      cached(calendar, day, () => new Set()).add(typeId);
+      const first = winner.exception;
+      // A move onto a day that is itself moved is how a week shifts.
+      const later = (first.action === "add" ? clearing : cancels).find(
+        ({ exception }) => exception.row.number > first.row.number,
+      );
+      if (later) outcome.survivors.push({ first, second: later.exception, day });
     }
   }
   return outcome;

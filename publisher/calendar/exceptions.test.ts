@@ -63,6 +63,41 @@ test.each([
   expect(codes((await except(rows)).errors)).toEqual([code]);
 });
 
+test.each([
+  ["collectionStays", ["2027-01-09,add,缶", "2027-01-09〜2027-01-11,cancel"]],
+  ["collectionStays", ["2027-01-07,add,缶", "2027-01-07,move,,,,2027-01-09"]],
+  ["idleDates", ["2027-01-08、2027-01-14,cancel,缶"]],
+  ["movedFar", ["2027-01-07,move,,,,2027-03-09"]],
+])("warns of %s: %j", async (code, rows) => {
+  expect(codes((await except(rows)).warnings)).toContain(code);
+});
+
+test("an ordinary year end gets no warning", async () => {
+  const { warnings } = await except([
+    "2026-12-29〜2027-01-03,cancel",
+    "2026-12-30,add,可燃",
+    "2027-01-07,move,,,,2027-01-08",
+    "2027-01-08,move,,,,2027-01-09",
+  ]);
+  expect(codes(warnings)).toEqual(["noPrevious"]);
+});
+
+test.each([
+  ["対象", "北部のみ"],
+  ["地区ID", "1"],
+  ["まで", "1/12"],
+])("an unread column %s cannot widen or shorten an exception", async (header, cell) => {
+  const { errors } = await build({
+    "exceptions.csv": `date,action,${header}\n2027-01-08,cancel,${cell}`,
+  });
+  expect(codes(errors)).toEqual(["unknownScopeColumn"]);
+});
+
+test.each(["例外 2027.txt", "例外.csv.txt"])("%s is read", async (name) => {
+  const result = await build({ [name]: "date,action,type\n2027-01-08,cancel,缶" });
+  expect(north(result)["2027-01-08"]).toEqual(["plastic"]);
+});
+
 test("a misnamed column or sheet cannot widen or lose an exception", async () => {
   const column = await build({ "exceptions.csv": "date,action,何を\n2027-01-08,cancel,缶" });
   expect(codes(column.errors)).toEqual(["unknownScopeColumn"]);

@@ -1,8 +1,8 @@
 import { createHash } from "node:crypto";
 
 import { MAX_PACKAGE_BYTES, MAX_PACKAGE_MEGABYTES } from "@core/content/problems";
-import type { CollectionDay } from "@core/content/types";
-import { eachDay, monthOf, type Month } from "@core/dates";
+import type { CollectionDay, WasteType } from "@core/content/types";
+import { eachDay } from "@core/dates";
 
 import { cached, groupBy, unique } from "../collections";
 import type { Report } from "../report";
@@ -10,6 +10,7 @@ import type { DateRange } from "../sheets/city";
 import type { Exception, ExceptionSheet } from "../sheets/exceptions";
 import type { PlannedArea } from "../sheets/schedule";
 import { applyExceptions, type Calendar, type Outcome } from "./applyExceptions";
+import { calendarChecker } from "./checkCalendar";
 import { ruleExpander } from "./expandRules";
 
 /** What the exceptions did to some areas that are treated alike. */
@@ -22,9 +23,6 @@ export interface PlannedCalendar {
   outcomes: AreaOutcome[];
 }
 
-/** A month that the range only touches may rightly have no collection. */
-const MIN_DAYS_OF_A_MONTH = 14;
-
 /**
  * The dated rows of every area. Areas with the same rows get `sameScheduleAs` in their place.
  * `undefined` when the rows would not fit in a package.
@@ -32,7 +30,7 @@ const MIN_DAYS_OF_A_MONTH = 14;
 export function planCalendar(
   planned: PlannedArea[],
   { exceptions, complete }: ExceptionSheet,
-  typeOrder: string[],
+  types: WasteType[],
   range: DateRange,
   report: Report,
 ): PlannedCalendar | undefined {
@@ -40,9 +38,8 @@ export function planCalendar(
   // A collection may be moved into the range from a day outside it.
   const movedDays = exceptions.flatMap(({ action, days }) => (action === "move" ? days : []));
   const expand = ruleExpander(unique([...days, ...movedDays]));
-  const months = [...groupBy(days, monthOf)]
-    .filter(([, ofMonth]) => ofMonth.length >= MIN_DAYS_OF_A_MONTH)
-    .map(([month]) => month);
+  const check = calendarChecker(range, types, report);
+  const typeOrder = types.map((type) => type.id);
 
   const collectionDays: CollectionDay[] = [];
   const outcomes: AreaOutcome[] = [];
@@ -69,7 +66,7 @@ export function planCalendar(
         { areaId: area.id, date, wasteTypeIds: cached(typeLists, ids.join("\0"), () => ids) },
       ];
     });
-    if (complete) reportGaps(alike, rows, months, report);
+    if (complete) check(alike, rows);
 
     const fingerprint = createHash("sha256")
       .update(JSON.stringify(rows.map((row) => [row.date, row.wasteTypeIds])))
@@ -102,14 +99,4 @@ function groupAlike(planned: PlannedArea[], exceptions: Exception[]): PlannedAre
     ]),
   );
   return [...groups.values()];
-}
-
-/** The app would show a gap as "No collection", day after day. */
-function reportGaps(alike: PlannedArea[], rows: CollectionDay[], months: Month[], report: Report) {
-  const served = new Set(rows.map((row) => monthOf(row.date)));
-  const empty = months.filter((month) => !served.has(month));
-  for (const { place } of alike.filter((entry) => entry.sound)) {
-    if (rows.length === 0) report.error("noCollection", place);
-    else if (empty.length > 0) report.error("emptyMonths", place, { months: empty.join(", ") });
-  }
 }

@@ -22,6 +22,8 @@ export const en = {
     "A cell may hold {limit} characters. Look for a quotation mark that is never closed.",
   rowCount: "This sheet needs at least one entry under its header, and takes at most {limit}.",
   brokenCsv: "A quotation mark opened in row {row} is never closed. The file may be cut off.",
+  badEncoding:
+    "The text is garbled: it is not UTF-8, Shift_JIS or UTF-16 throughout, or holds a control character. Open it in Excel, correct it and save it as .xlsx.",
   brokenWorkbook:
     "This is not a readable .xlsx workbook. Remove any password and save it again from Excel.",
   whichTab: "The workbook has several tabs. Name the one to read {name}.",
@@ -36,10 +38,16 @@ export const en = {
   columnTwice: "This column means the same as column {other}. Rename or remove one of them.",
   ignoredColumns: "These columns are not read: {columns}.",
   ignoredRemark: "This row is taken as a remark and is not read.",
+  aboveHeader:
+    "This entry stands above the header in row {header}, where it is not read. Move the header to the top.",
   tooManyCells:
     "The row has more cells than the header. In a CSV file, text that holds a comma needs quotation marks around it.",
+  extraSeparator:
+    "The row has more separators than the others. If a rule such as 月,木 lacks its quotation marks, the days after it are read for the wrong types.",
   formulaError:
     "The cell shows a formula's error, or a formula without its result. Fix it and save again.",
+  struckText:
+    "Text that is struck through would be published like any other. Delete it, or remove the line.",
   emptyCell: "This cell must be filled in.",
   missingKey: "A row with {name} and its value beside it is needed.",
   ignoredKey: "This is no setting of the city sheet, and is not read.",
@@ -65,6 +73,10 @@ export const en = {
     "Expected rules such as 月・木曜日, 第2・4月曜日, 最終金曜日, 隔週 2026/04/06 or 2026/04/01, and nothing else. Write なし for no collection, and put special days in the exceptions sheet.",
   ambiguousRule:
     "It is unclear which weekdays the week numbers belong to. Write 第2火曜日・第2金曜日, or 第2火曜日・毎週金曜日.",
+  weekdayBesideDate:
+    "It is unclear whether the weekday is the date's own or means every week. Write 2026/04/07(火), or 2026/04/07・毎週金曜日.",
+  idleRule:
+    "A weekday on its own means every week, yet the cell also picks some days of that weekday. Keep one of the two, as in 火曜日 or 隔週 2026/04/07.",
   fortnightNeedsDate:
     "Every other week needs its first date, as in 隔週 2026/04/06. For every other month, list the dates.",
   becameDate:
@@ -97,6 +109,8 @@ export const en = {
   noDistrict: "The district is empty, so the area is listed under the city's name.",
   sameAreaName:
     "Row {other} has the same district and name, so residents cannot tell the two apart.",
+  areaInParts:
+    "Row {other} names the same area and differs in this column, which is not read, so residents would get the days of both. Add this text to the area (町名). If it is one area, remove the column.",
   unusableId:
     "An area's id names its calendar file. This one is too long, or is a name that Windows reserves.",
   idsDifferByCase:
@@ -104,6 +118,10 @@ export const en = {
   noCollection: "This area has no collection within the calendar's range.",
   emptyMonths:
     'This area has no collection in {months}, which the app would show as "No collection". Add the days, or shorten the range in the city sheet.',
+  typeStops:
+    "{type} is not collected after {day}, long before the calendar ends. If it should be, add its later dates.",
+  newYearCollection:
+    "There is a collection on {day}. Public holidays cancel nothing, so put any New Year break in the exceptions sheet.",
 
   // Exceptions
   unknownDistrict: "The schedule has no district named {name}.",
@@ -120,11 +138,15 @@ export const en = {
   rangeTwice: "With an end date here, the date column must hold one date.",
   exceptionsConflict:
     "This row and row {other} disagree about a collection on {day}. Remove one, or add a row that names the area and the type. To clear a day and then add to it, put the cancel above.",
+  collectionStays:
+    "The collection that row {other} puts on {day} stays, in spite of this row. If it should not, edit that row. If it should, put this row above it.",
   matchesNothing:
     "The schedule has no such collection on this date. Check the date, the type and the area.",
+  idleDates: "The schedule has no such collection on {dates}. Check these dates.",
   cancelsNothing: "No area has a collection on this date, so nothing is cancelled.",
   exceptionOutside: "This is outside the calendar's range, and changes nothing.",
   movedOutside: "The new date is outside the calendar's range, so residents will not see it.",
+  movedFar: "The new date is more than {days} days from the old one. Check its year and month.",
 
   // Items and FAQs
   severalTypes: "The first type is shown as the item's own, and the rest as other possibilities.",
@@ -185,6 +207,9 @@ export const en = {
   starterWritten: "Wrote {path}. Replace its examples with your city's data, then run build on it.",
   noResults: "no results",
   similarItems: "similar",
+  serving: "The app is at {url}\nPress Ctrl+C to stop.",
+  portInUse: "Port {port} is in use. Choose another with --port.",
+  appNotBuilt: 'The app is not built in {path}. Run "npm run build:web" first.',
 
   // Help
   helpProgram: "Publishes a city's waste calendar from spreadsheets.",

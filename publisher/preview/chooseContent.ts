@@ -5,7 +5,6 @@ import { join } from "node:path";
 import { wallClockAt } from "@core/clock";
 import type { Language } from "@core/language";
 
-import { buildSample } from "../../sample-city/buildSample";
 import { translate } from "../messages/translate";
 
 /**
@@ -27,6 +26,7 @@ async function temporarySample(): Promise<string> {
   process.once("exit", () => rmSync(folder, { recursive: true, force: true }));
   // A signal would otherwise end the process without an exit event.
   for (const signal of ["SIGINT", "SIGTERM"]) process.once(signal, () => process.exit());
+  const { buildSample } = await import("../../sample-city/buildSample");
   await buildSample(folder, wallClockAt(Date.now()).day);
   return folder;
 }

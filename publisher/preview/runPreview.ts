@@ -4,8 +4,8 @@ import { dirname, join } from "node:path";
 
 import type { Language } from "@core/language";
 
+import { translate } from "../messages/translate";
 import { chooseContent } from "./chooseContent";
-import { PREVIEW_MESSAGES } from "./messages";
 import { appHandler, listen, type RunningServer } from "./server";
 
 /** A browser keeps the chosen area per origin, so the port stays the same when it can. */
@@ -26,16 +26,16 @@ export async function runPreview({
   language,
   webDir = join(packageRoot(), "dist", "web"),
 }: PreviewOptions): Promise<void> {
-  const messages = PREVIEW_MESSAGES[language];
   const folder = await chooseContent(contentDir, language);
   if (!folder) return fail();
-  if (!existsSync(join(webDir, "index.html"))) return fail(messages.appNotBuilt(webDir));
+  if (!existsSync(join(webDir, "index.html")))
+    return fail(translate(language, "appNotBuilt", { path: webDir }));
 
   const handler = appHandler(webDir, folder);
   let server = await listenIfFree(handler, port ?? USUAL_PORT);
-  if (!server && port !== undefined) return fail(messages.portInUse(port));
+  if (!server && port !== undefined) return fail(translate(language, "portInUse", { port }));
   server ??= await listen(handler, 0);
-  console.log(messages.serving(`http://127.0.0.1:${server.port}/`));
+  console.log(translate(language, "serving", { url: `http://127.0.0.1:${server.port}/` }));
 }
 
 function fail(reason?: string): void {

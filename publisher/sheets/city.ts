@@ -5,7 +5,7 @@ import type { Place, Report } from "../report";
 import type { Grid } from "../source/grid";
 import { columnLetters, readHeader } from "../source/headers";
 import { inEnglish } from "../source/row";
-import { CITY_KEYS } from "../source/vocabulary";
+import { CITY, CITY_KEYS } from "../source/vocabulary";
 import { bothNames } from "../values/choices";
 import { parseDay, parseRange } from "../values/days";
 import { accept, refuse, type Parser } from "../values/parsed";
@@ -27,7 +27,6 @@ export interface CitySheet {
 type Key = keyof typeof CITY_KEYS;
 type Entry = Place & { found: string };
 
-const SPEC = { columns: CITY_KEYS, required: [] };
 const REQUIRED: Key[] = ["name", "calendarFrom", "calendarTo"];
 const KEY_HEADER = /^(?:key|項目名?|キー|設定項目)$/i;
 const VALUE_HEADER = /^(?:value|値|内容|設定値)$/i;
@@ -77,7 +76,7 @@ function readEntries({ label: sheet, rows }: Grid, report: Report): Map<string, 
   rows.forEach((cells, index) => {
     const [at = cells.findIndex(Boolean), valueAt = at + 1] = named ?? [];
     if (!cells[at]) return;
-    const { field, english, header } = readHeader([cells[at]!], SPEC)[0]!;
+    const { field, english, header } = readHeader([cells[at]!], CITY)[0]!;
     const found = cells[valueAt] ?? "";
     const place = { sheet, row: index + 1, column: `${columnLetters(valueAt)} (${header})`, found };
     // A title has no value, or repeats itself across merged cells.

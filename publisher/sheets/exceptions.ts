@@ -4,8 +4,14 @@ import type { Day } from "@core/dates";
 import { LIMITS } from "../limits";
 import type { Report } from "../report";
 import type { Grid } from "../source/grid";
-import { describeColumn, type Row } from "../source/row";
-import { openTable, listIgnored, unknownColumns, type Table } from "../source/table";
+import type { Row } from "../source/row";
+import {
+  listIgnored,
+  openTable,
+  reportEntriesAbove,
+  unknownColumns,
+  type Table,
+} from "../source/table";
 import { EXCEPTIONS, type FieldOf } from "../source/vocabulary";
 import { choiceOf } from "../values/choices";
 import { parseDay, parseDays, parseRange } from "../values/days";
@@ -29,6 +35,9 @@ export interface Exception {
 }
 
 const EVERY_TYPE = /^(?:全て|すべて|全部|全種類|全品目|all)$/;
+const HEADER_OF_A_SCOPE =
+  /対象|地区|地域|区域|範囲|町|丁目|品目|種[類別]|ごみ|ゴミ|まで|終了|振替|area|type|until/i;
+const BOOKKEEPING = /更新|作成|登録|入力|updated/i;
 
 const parseAction = choiceOf<Exception["action"]>({
   cancel: "休止 中止 休み 運休 取消 取り消し 収集なし 収集休止 cancelled",
@@ -56,6 +65,7 @@ export function readExceptions(
     report.error("rowCount", { sheet: table.sheet }, { limit: LIMITS.exceptions });
     return { exceptions: [], complete: false };
   }
+  reportEntriesAbove(table, (row) => parseAction(row.text("action")).ok);
   checkUnknownColumns(table, types, areas);
   const exceptions = table.rows.flatMap((row) => readException(row, types, areas) ?? []);
   return { exceptions, complete: exceptions.length === table.rows.length };
@@ -68,10 +78,11 @@ function checkUnknownColumns(table: Table<Field>, types?: TypeNames, areas?: Are
     !/^\d*$/.test(cell) &&
     Boolean(types?.parseGroup(cell).ok || areas?.parseAreas(cell).ok || parseDay(cell).ok);
   const ignored = unknownColumns(table).filter((column) => {
-    const row = table.rows.find((candidate) => narrows(candidate.cell(column)));
-    if (!row || /更新|作成|登録|入力|updated/i.test(column.name)) return true;
-    const place = { ...row.place(column), row: table.headerRow, column: describeColumn(column) };
-    table.report.error("unknownScopeColumn", place);
+    const isScope = (cell: string): boolean =>
+      HEADER_OF_A_SCOPE.test(column.name) ? cell !== "" : narrows(cell);
+    const row = table.rows.find((candidate) => isScope(candidate.cell(column)));
+    if (!row || BOOKKEEPING.test(column.name)) return true;
+    table.report.error("unknownScopeColumn", { ...row.place(column), row: table.headerRow });
     return false;
   });
   listIgnored(table, ignored);

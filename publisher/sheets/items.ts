@@ -4,7 +4,7 @@ import { groupBy, unique, unlessEmpty } from "../collections";
 import type { Report } from "../report";
 import type { Grid } from "../source/grid";
 import { inEnglish, type Row } from "../source/row";
-import { openSimpleTable, type Table } from "../source/table";
+import { openSimpleTable, reportEntriesAbove, type Table } from "../source/table";
 import { ITEMS, type FieldOf } from "../source/vocabulary";
 import { saysNothing } from "../values/rules";
 import { nameKey, oneLine, splitEnglishList, splitList } from "../values/text";
@@ -23,6 +23,7 @@ export function readItems(
 ): Item[] {
   const table = openSimpleTable(grid, ITEMS, report);
   if (!table) return [];
+  reportEntriesAbove(table, (row) => Boolean(types?.parseList(row.text("wasteType")).ok));
   const drafts = table.rows
     // Numbered rows left for later, and headings such as あ, hold no item.
     .filter((row) => CONTENT_FIELDS.some((field) => row.text(field)))

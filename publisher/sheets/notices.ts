@@ -3,7 +3,7 @@ import type { City, Notice, NoticeCategory } from "@core/content/types";
 import type { Report } from "../report";
 import type { Grid } from "../source/grid";
 import { inEnglish } from "../source/row";
-import { openSimpleTable } from "../source/table";
+import { openSimpleTable, reportEntriesAbove } from "../source/table";
 import { NOTICES } from "../source/vocabulary";
 import { choiceOf } from "../values/choices";
 import { parseDays } from "../values/days";
@@ -23,9 +23,16 @@ export function readNotices(
   areas: AreaNames | undefined,
   report: Report,
 ): Notice[] {
+  const table = openSimpleTable(grid, NOTICES, report);
+  if (!table) return [];
+  reportEntriesAbove(
+    table,
+    (row) =>
+      parseMoment(row.text("date")).ok && row.text("title") !== "" && row.text("body") !== "",
+  );
   const offset = utcOffsetMinutes === undefined ? "" : formatUtcOffset(utcOffsetMinutes);
   const ids = new IdRegister();
-  return (openSimpleTable(grid, NOTICES, report)?.rows ?? []).flatMap((row): Notice[] => {
+  return table.rows.flatMap((row): Notice[] => {
     const moment = row.required("date") ? row.parse("date", parseMoment) : undefined;
     const [title, body] = [row.required("title"), row.required("body")];
     const affectedDates = row.parse("affectedDates", parseDays)?.sort() ?? null;

@@ -1,4 +1,3 @@
-import { feedFileName } from "@core/content/feedPath";
 import type { Area } from "@core/content/types";
 
 import { cached, groupBy } from "../collections";
@@ -7,21 +6,14 @@ import type { Place, Report } from "../report";
 import type { Grid } from "../source/grid";
 import { openTable } from "../source/table";
 import { SCHEDULE } from "../source/vocabulary";
-import { confirmWeekday, WEEKDAY_KANJI } from "../values/days";
-import { accept, type Parsed } from "../values/parsed";
-import { parseRules, saysNothing, type Rule } from "../values/rules";
 import { nameKey } from "../values/text";
 import { areaOfRow } from "./areaOfRow";
+import { checkAreaIsWhole, checkAreasApart } from "./checkAreas";
 import type { DateRange } from "./city";
+import { collectionReader, type Collection } from "./collectionsOfRow";
 import { givenId, idFromNames, IdRegister } from "./ids";
 import { readLayout, type ScheduleLayout, type ScheduleRow } from "./scheduleLayout";
 import type { TypeNames } from "./typeNames";
-
-/** One cell's rules and the types they collect. Cells with the same text share one `rules`. */
-export interface Collection {
-  typeIds: string[];
-  rules: Rule[];
-}
 
 export interface PlannedArea {
   area: Area;
@@ -31,8 +23,6 @@ export interface PlannedArea {
   /** False when one of its cells has been reported, so that its calendar is not known. */
   sound: boolean;
 }
-
-const RESERVED_ON_WINDOWS = /^(?:con|prn|aux|nul|com\d|lpt\d)\./i;
 
 /** `undefined` when the sheet cannot be used. */
 export function readSchedule(
@@ -66,6 +56,7 @@ export function readSchedule(
       (other) => other.text("deadlineTime") !== row.text("deadlineTime"),
     );
     deadlines[0]?.error("deadlinesDiffer", "deadlineTime", { other: row.number });
+    checkAreaIsWhole(rows, layout);
     if (layout.districtField && !area.districtName) row.warn("noDistrict", layout.districtField);
     planned.push({
       area: { id, ...area },
@@ -92,73 +83,4 @@ function groupRows(rows: ScheduleRow[], layout: ScheduleLayout) {
   const ownId = byName.size === rows.length || new Set(rows.map(givenId)).size < rows.length;
   const groups = ownId ? groupBy(rows, (row) => `${givenId(row)}\0${nameOf(row)}`) : byName;
   return [...groups.values()].map((group) => ({ rows: group, ownId }));
-}
-
-/** Reads a row's cells of rules. A cell that has been reported gives `undefined`. */
-function collectionReader(
-  { typeColumns, dayField }: ScheduleLayout,
-  names: TypeNames,
-  range: DateRange | undefined,
-  report: Report,
-): (row: ScheduleRow) => (Collection | undefined)[] {
-  const parsedRules = new Map<string, Parsed<Rule[]>>();
-  const parsedTypes = new Map<string, Parsed<string[]>>();
-  const parseTypes = (text: string) => cached(parsedTypes, text, () => names.parseGroup(text));
-
-  function rulesAt(row: ScheduleRow, at: Parameters<ScheduleRow["parse"]>[0]): Rule[] | undefined {
-    const rules = row.parse(at, (text) => cached(parsedRules, text, () => parseRules(text)));
-    const isOutside = (rule: Rule): boolean =>
-      rule.kind === "date" && range !== undefined && (rule.day < range.from || rule.day > range.to);
-    if (rules?.some(isOutside)) report.warn("datesOutside", { ...row.place(at), found: undefined });
-    return rules;
-  }
-
-  function datedCollection(row: ScheduleRow, field: "date" | "weekday"): Collection | undefined {
-    const typeText = row.text("wasteType");
-    // Calendars exported whole have a row for days without a collection too.
-    if (!typeText && field === "date" && typeColumns.length === 0) row.warn("noType", "wasteType");
-    if (saysNothing(typeText) || (!typeText && field === "date")) return { typeIds: [], rules: [] };
-    const typeIds = row.required("wasteType") ? row.parse("wasteType", parseTypes) : undefined;
-    const rules = row.required(field) ? rulesAt(row, field) : undefined;
-    const [rule, another] = rules ?? [];
-    if (rule?.kind === "date" && !another) {
-      row.parse("weekday", (text) =>
-        WEEKDAY_KANJI.includes(text[0]!) ? confirmWeekday(rule.day, text[0]!) : accept(rule.day),
-      );
-    }
-    return typeIds && rules && { typeIds, rules };
-  }
-
-  return (row) => {
-    const cells = typeColumns.flatMap(({ column, typeIds }) => {
-      if (row.cell(column)) {
-        const rules = rulesAt(row, column);
-        return [rules && { typeIds, rules }];
-      }
-      const isFilled = (other: (typeof typeColumns)[number]): boolean =>
-        other.typeIds.includes(typeIds[0]!) && row.cell(other.column) !== "";
-      // Cells that were merged in Excel come out of a CSV file empty.
-      if (!dayField && !typeColumns.some(isFilled)) row.warn("emptyRule", column);
-      return [];
-    });
-    return dayField ? [...cells, datedCollection(row, dayField)] : cells;
-  };
-}
-
-/** Residents must be able to tell areas apart, and every system their feeds. */
-function checkAreasApart(planned: PlannedArea[], report: Report): void {
-  const rowsByFeed = new Map<string, number>();
-  const rowsByName = new Map<string, number>();
-  for (const { area, place } of planned) {
-    const feed = feedFileName(area.id).toLowerCase();
-    const atId = { ...place, column: "ID", found: area.id };
-    if (Buffer.byteLength(feed) > LIMITS.feedNameBytes || RESERVED_ON_WINDOWS.test(feed)) {
-      report.error("unusableId", atId);
-    }
-    const sameFeed = cached(rowsByFeed, feed, () => place.row!);
-    if (sameFeed !== place.row) report.error("idsDifferByCase", atId, { other: sameFeed });
-    const key = nameKey(`${area.districtName}\0${area.name}`);
-    const sameName = cached(rowsByName, key, () => place.row!);
-    if (sameName !== place.row) report.warn("sameAreaName", place, { other: sameName });
-  }
 }

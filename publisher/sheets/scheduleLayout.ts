@@ -1,9 +1,9 @@
 import { unique } from "../collections";
 import type { Column } from "../source/headers";
 import { describeColumn, type Row } from "../source/row";
-import { listIgnored, unknownColumns, type Table } from "../source/table";
+import { listIgnored, reportEntriesAbove, unknownColumns, type Table } from "../source/table";
 import type { FieldOf, SCHEDULE } from "../source/vocabulary";
-import { parseRules } from "../values/rules";
+import { parseRules, type Rule } from "../values/rules";
 import { plain } from "../values/text";
 import type { TypeNames } from "./typeNames";
 
@@ -20,6 +20,8 @@ export interface ScheduleLayout {
   typeColumns: { column: ScheduleColumn; typeIds: string[] }[];
   /** Where the day stands, when the sheet has a row for each collection. */
   dayField?: "date" | "weekday";
+  /** The columns that are not read. */
+  ignored: ScheduleColumn[];
   /** False when a column has been reported, so that areas may lack collections they do have. */
   complete: boolean;
 }
@@ -31,6 +33,10 @@ const BOOKKEEPING = /(?:更新|確認|作成|登録|改[定訂]|公開)(?:年月
 const REMARKS = /備考|メモ|注記|^notes?$|^remarks?$/i;
 const PART_OF_A_RULE =
   /[月火水木金土日]曜|[毎隔]週|[偶奇]数[月週]|\d ?[週回]目|^第 ?\d[\d第・,、 ]*週?$/;
+/** What starts as a rule and is not read as one: 月2回, 毎月中旬, A週, 水(午前), 4/1, 4月1日. */
+const START_OF_A_RULE =
+  /^(?:[週月年]に? ?\d ?回|[毎隔]月|[A-D]週|[月火水木金土日][(・]|\d\d?(?:\/\d\d?(?![\d/])|月\d\d?日))/;
+const WORD_OF_A_CHANGE = /休止|中止|収集なし|振り?替/;
 const HEADER_OF_A_RULE = /週|曜|回目|収集日|収集月|頻度/;
 
 /** `undefined` when the sheet is laid out in a way that is not read. */
@@ -76,11 +82,17 @@ export function readLayout(table: ScheduleTable, names: TypeNames): ScheduleLayo
       : undefined;
   if (has("district") && has("area")) ignored.push(...(table.columnsOf.get("zone") ?? []));
   listIgnored(table, ignored);
+  reportEntriesAbove(table, (row) =>
+    dayField
+      ? names.parseGroup(row.text("wasteType")).ok && isRule(row.text(dayField))
+      : typeColumns.some(({ column }) => recurs(row.cell(column))),
+  );
   return {
     areaField: has("area") ? "area" : "zone",
     districtField,
     typeColumns,
     dayField,
+    ignored,
     complete,
   };
 }
@@ -94,10 +106,19 @@ function typesInHeader({ header, name }: ScheduleColumn, names: TypeNames): stri
   return undefined;
 }
 
-const isRule = (text: string): boolean => {
+function rulesIn(text: string): Rule[] {
   const rules = parseRules(text);
-  return rules.ok && rules.value.length > 0;
-};
+  return rules.ok ? rules.value : [];
+}
+
+const isRule = (text: string): boolean => rulesIn(text).length > 0;
+
+/** Unlike the one date beside a title. */
+const recurs = (text: string): boolean =>
+  rulesIn(text).some((rule, index) => rule.kind !== "date" || index > 0);
+
+const isPartOfARule = (text: string): boolean =>
+  PART_OF_A_RULE.test(text) || START_OF_A_RULE.test(text);
 
 /**
  * A cell which shows that ignoring this column would lose collections or, as with a column of
@@ -107,12 +128,13 @@ function ruleIn(table: ScheduleTable, column: ScheduleColumn, names: TypeNames) 
   if (column.english || BOOKKEEPING.test(column.name)) return undefined;
   if (REMARKS.test(column.name)) {
     for (const row of table.rows) {
-      if (PART_OF_A_RULE.test(plain(row.cell(column)))) row.warn("ruleInRemark", column);
+      const remark = plain(row.cell(column));
+      if (isPartOfARule(remark) || WORD_OF_A_CHANGE.test(remark)) row.warn("ruleInRemark", column);
     }
     return undefined;
   }
   const cells = unique(table.rows.map((row) => row.cell(column))).filter(Boolean);
-  const rule = cells.find((cell) => isRule(cell) || PART_OF_A_RULE.test(plain(cell)));
+  const rule = cells.find((cell) => isRule(cell) || isPartOfARule(plain(cell)));
   if (rule) return rule;
   const suspect = HEADER_OF_A_RULE.test(column.name) || names.isMentionedIn(column.name);
   return suspect ? cells.find((cell) => /^\d[\d\s,、・;/月日]*$/.test(plain(cell))) : undefined;

@@ -5,14 +5,12 @@ import type { WasteTypeSheet } from "./wasteTypes";
 
 /** Finds the waste types that the other sheets name. Nothing is matched by likeness. */
 export class TypeNames {
-  readonly allIds: string[];
   private readonly idsByKey = new Map<string, string>();
   private readonly known: string;
   /** The names and other names, in `nameKey` form. */
   private readonly fullNames: string[];
 
   constructor(types: WasteTypeSheet["types"]) {
-    this.allIds = types.map(({ type }) => type.id);
     this.known = types.map(({ type }) => type.name).join("、");
 
     for (const field of ["name", "otherNames"] as const) {

@@ -1,7 +1,8 @@
 import { convert } from "encoding-japanese";
+import { strFromU8, strToU8, unzipSync, zipSync } from "fflate";
 import writeExcelFile from "write-excel-file/node";
 
-import { build, SHEETS } from "../test-support/sheets";
+import { build, codes, daysOf, SHEETS } from "../test-support/sheets";
 
 const eachSheet = (change) =>
   Object.fromEntries(Object.entries(SHEETS).map(([name, text]) => [name, change(text)]));
@@ -63,4 +64,93 @@ test("a formula without its result is not an empty cell", async () => {
 test("an empty file does not pass for a sheet without exceptions", async () => {
   const { errors } = await build({ "exceptions.csv": "" });
   expect(errors).toMatchObject([{ code: "emptyFile", sheet: "exceptions.csv" }]);
+});
+
+const cancelOn = async (date) =>
+  build({
+    "exceptions.xlsx": await workbookOf([
+      ["date", "action"],
+      [date, "cancel"],
+    ]),
+  });
+
+test.each([
+  '[$-411]ggge"年"m"月"d"日"',
+  '[$-ja-JP-x-gannen]ggge"年"m"月"d"日";@',
+  "[$-411]ge\\.m\\.d",
+])("an Excel date shown as %s is that date", async (format) => {
+  const { content } = await cancelOn({ value: 46_394, type: Number, format });
+  const days = daysOf(content, "north");
+  expect([days["2027-01-07"], days["2027-01-14"]]).toEqual([undefined, ["burn"]]);
+});
+
+test.each([830, 8, 8.3])("%d typed into a time cell is no deadline", async (value) => {
+  const rows = [
+    ["name", "deadline"],
+    ["可燃", { value, type: Number, format: "h:mm" }],
+    ["缶"],
+    ["プラ"],
+  ];
+  const { errors } = await build({
+    "wasteTypes.csv": undefined,
+    "wasteTypes.xlsx": await workbookOf(rows),
+  });
+  expect(codes(errors)).toEqual(["badTime"]);
+});
+
+test("a cell that is struck through is not published", async () => {
+  const { errors } = await cancelOn({
+    value: "2027-01-07",
+    textDecoration: { strikethrough: true },
+  });
+  expect(errors).toMatchObject([{ code: "struckText", rows: [2], column: "A" }]);
+});
+
+test("nor is one that is struck through in part", async () => {
+  const parts = unzipSync(
+    await workbookOf([
+      ["area", "可燃"],
+      ["本町", "月 火"],
+    ]),
+  );
+  const runs = "<r><rPr><strike/></rPr><t>月</t></r><r><t>火</t></r>";
+  const texts = strFromU8(parts["xl/sharedStrings.xml"]).replace(/<t[^>]*>月 火<\/t>/, runs);
+  const workbook = zipSync({ ...parts, "xl/sharedStrings.xml": strToU8(texts) });
+  const { errors } = await build({ "schedule.csv": undefined, "schedule.xlsx": workbook });
+  expect(errors).toMatchObject([{ code: "struckText", rows: [2], column: "B" }]);
+});
+
+test.each([
+  ["exceptions.csv", "2027-01-07,cancel\ndate,action\n2027-01-08,cancel"],
+  ["schedule.csv", "新町,火\n町名,可燃\n本町,月"],
+  ["schedule.csv", "新町,火,可燃\n町名,曜日,種類\n本町,月,可燃"],
+  ["items.csv", "かさ,缶\n品目,分別区分\nなべ,缶"],
+  ["notices.csv", "2027-01-05,祭り,本文です\n掲載日,件名,本文"],
+])("a row of %s that was sorted above its header is not lost", async (name, text) => {
+  expect((await build({ [name]: text })).errors).toMatchObject([
+    { code: "aboveHeader", rows: [1] },
+  ]);
+});
+
+test("a dated title is no entry", async () => {
+  const { errors } = await build({ "schedule.csv": "更新日,2026/12/01\n町名,可燃\n本町,月" });
+  expect(errors).toEqual([]);
+});
+
+test("bytes that fit no encoding are not published as text", async () => {
+  const bytes = Buffer.concat([
+    Buffer.from("name,wasteType\nかさ"),
+    Buffer.from([0xff]),
+    Buffer.from(",cans"),
+  ]);
+  expect(codes((await build({ "items.csv": bytes })).errors)).toEqual(["badEncoding"]);
+});
+
+test("quotation marks that belong to the text stay in it", async () => {
+  const { content } = await build({
+    "items.csv": 'name,wasteType,instructions\n3.5" disk,cans,"""Cans"" only,\nplease"',
+  });
+  expect(content.items).toMatchObject([
+    { name: '3.5" disk', instructions: '"Cans" only,\nplease' },
+  ]);
 });

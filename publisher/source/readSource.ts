@@ -1,104 +1,26 @@
-import { readdir, readFile, stat } from "node:fs/promises";
-import { basename, extname, join, parse } from "node:path";
-
-import { append, unique } from "../collections";
-import { LIMITS, MEGABYTE } from "../limits";
+import { append } from "../collections";
+import { LIMITS } from "../limits";
 import type { Report } from "../report";
-import { bothNames, lookUpIn } from "../values/choices";
-import { accept, refuse, type Parsed } from "../values/parsed";
-import { plain } from "../values/text";
-import { isBlank, type Grid } from "./grid";
-import { findHeader } from "./headers";
-import { EXCEPTIONS, SHEET_NAMES, SHEET_SPECS, type SheetName } from "./vocabulary";
+import { bothNames } from "../values/choices";
+import { findSheets, type Found } from "./findSheets";
+import { sheetTooLarge, type Grid } from "./grid";
+import { columnLetters, findHeader } from "./headers";
+import { EXCEPTIONS, SHEET_NAMES, type SheetName } from "./vocabulary";
 
 export type Source = Partial<Record<SheetName, Grid>>;
 
-/** A sheet of the source. It has no grid when it could not be read, and no name when unknown. */
-interface Found {
-  label: string;
-  name?: SheetName;
-  grid?: Grid;
-}
-
 const REQUIRED_SHEETS: SheetName[] = ["city", "wasteTypes", "schedule"];
-const SPREADSHEET = /^[^.~].*\.(csv|tsv|xlsx|xlsm|xls|ods|numbers)$/i;
+const SHEETS_OF_DAYS: SheetName[] = ["schedule", "exceptions"];
 const ALL_NAMES = (Object.keys(SHEET_NAMES) as SheetName[])
   .map((name) => bothNames(SHEET_NAMES, name))
   .join(", ");
-const lookUpSheet = lookUpIn(SHEET_NAMES);
 
 /** The sheets in a folder or a workbook. */
 export async function readSource(path: string, report: Report): Promise<Source> {
-  const files = await filesOf(path);
-  if (!files) {
-    report.error("noSource", {}, { path });
-    return {};
-  }
-  const found: Found[] = [];
-  for (const file of files) {
-    const label = basename(file);
-    const name = sheetNamed(parse(file).name);
-    const sheets = await readSheets(file, name).catch((error: Error) =>
-      refuse("unreadableFile", { reason: error.message }),
-    );
-    if (sheets.ok) found.push(...sheets.value);
-    else {
-      report.error(sheets.code, { sheet: label }, sheets.values);
-      found.push({ label, name });
-    }
-  }
-  return sortSheets(found, report);
-}
-
-async function filesOf(path: string): Promise<string[] | undefined> {
-  const entry = await stat(path).catch(() => undefined);
-  if (!entry?.isDirectory()) return entry && [path];
-  // Excel saves "Unicode text" as .txt. Any other text file is not ours to read.
-  const isSheet = (file: string): boolean =>
-    SPREADSHEET.test(file) || (/\.txt$/i.test(file) && Boolean(lookUpSheet(parse(file).name)));
-  return (await readdir(path))
-    .filter(isSheet)
-    .sort()
-    .map((file) => join(path, file));
-}
-
-/** Also finds the name among other words, as in `03_schedule` or `品目 (2027)`. */
-function sheetNamed(title: string): SheetName | undefined {
-  const words = plain(title).split(/[\s\d_.()-]+/);
-  const names = unique(words.flatMap((word) => lookUpSheet(word) ?? []));
-  return lookUpSheet(title) ?? lookUpSheet(words.join("")) ?? (names[1] ? undefined : names[0]);
-}
-
-async function readSheets(file: string, name: SheetName | undefined): Promise<Parsed<Found[]>> {
-  const label = basename(file);
-  const extension = extname(file).toLowerCase();
-  if (!/^\.(csv|tsv|txt|xls[xm])$/.test(extension)) return refuse("unsupportedFile");
-  if ((await stat(file)).size > LIMITS.fileMegabytes * MEGABYTE) {
-    return refuse("fileTooLarge", { limit: LIMITS.fileMegabytes });
-  }
-  const bytes = await readFile(file);
-  if (!extension.startsWith(".xls")) {
-    const { readDelimited } = await import("./readDelimited");
-    const rows = readDelimited(bytes, SHEET_SPECS[name ?? "exceptions"]);
-    // A failed export leaves an empty file, which must not read as "no exceptions".
-    if (name && rows.ok && rows.value.every(isBlank)) return refuse("emptyFile");
-    return rows.ok ? accept([{ label, name, grid: { label, rows: rows.value } }]) : rows;
-  }
-
-  const { readWorkbook } = await import("./readWorkbook");
-  const workbook = await readWorkbook(bytes);
-  if (!workbook.ok) return workbook;
-  const tabs = workbook.value.filter((tab) => !tab.rows.every(isBlank));
-  if (name && tabs.length === 0) return refuse("emptyFile");
-  if (name && tabs.length === 1) return accept([{ label, name, grid: { ...tabs[0]!, label } }]);
-  const sheets = tabs.map((tab) => {
-    const grid = { ...tab, label: `${label} [${tab.label}]` };
-    return { label: grid.label, name: sheetNamed(tab.label), grid };
-  });
-  if (name && tabs.length > 1 && !sheets.some((sheet) => sheet.name)) {
-    return refuse("whichTab", { name: bothNames(SHEET_NAMES, name) });
-  }
-  return accept(sheets);
+  const found = await findSheets(path, report);
+  if (found) return sortSheets(found, report);
+  report.error("noSource", {}, { path });
+  return {};
 }
 
 function sortSheets(found: Found[], report: Report): Source {
@@ -114,7 +36,10 @@ function sortSheets(found: Found[], report: Report): Source {
   const source: Source = {};
   for (const [name, [first, second]] of byName) {
     if (second) report.error("sheetTwice", { sheet: second.label }, { other: first!.label });
-    else if (first!.grid && fitsLimits(first!.grid, report)) source[name] = first!.grid;
+    else if (first!.grid && fitsLimits(first!.grid, report)) {
+      reportStruckCells(first!.grid, name, report);
+      source[name] = first!.grid;
+    }
   }
   // A workbook that could not be opened may well hold the sheets that seem to be missing.
   if (found.every((sheet) => sheet.name || sheet.grid)) {
@@ -133,7 +58,8 @@ function holdsExceptions({ rows }: Grid): boolean {
 
 function fitsLimits({ label: sheet, rows }: Grid, report: Report): boolean {
   if (rows.length > LIMITS.rows || rows.some((cells) => cells.length > LIMITS.columns)) {
-    report.error("sheetTooLarge", { sheet }, { rows: LIMITS.rows, columns: LIMITS.columns });
+    const { code, values } = sheetTooLarge();
+    report.error(code, { sheet }, values);
     return false;
   }
   const isTooLong = (cell: string): boolean => cell.length > LIMITS.cellCharacters;
@@ -142,4 +68,18 @@ function fitsLimits({ label: sheet, rows }: Grid, report: Report): boolean {
   const place = { sheet, row: index + 1, found: rows[index]!.find(isTooLong) };
   report.error("cellTooLong", place, { limit: LIMITS.cellCharacters });
   return false;
+}
+
+/** Editors strike out what no longer holds, but it would be published like any other text. */
+function reportStruckCells({ label, rows, struck = [] }: Grid, name: SheetName, report: Report) {
+  for (const { row, column } of struck) {
+    const place = {
+      sheet: label,
+      row: row + 1,
+      column: columnLetters(column),
+      found: rows[row]![column],
+    };
+    if (SHEETS_OF_DAYS.includes(name)) report.error("struckText", place);
+    else report.warn("struckText", place);
+  }
 }

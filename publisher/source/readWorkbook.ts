@@ -1,13 +1,13 @@
-import { MINUTE_MS } from "@core/dates";
+import { DAY_MS, dayOf, MINUTE_MS } from "@core/dates";
 import readExcelFile from "read-excel-file/node";
 
 import { accept, refuse, type Parsed } from "../values/parsed";
 import { cleanCell } from "../values/text";
 import type { Grid } from "./grid";
-import { surveyWorkbook, type SheetSurvey } from "./surveyWorkbook";
+import { DAY_ZERO, surveyWorkbook, type SheetSurvey } from "./surveyWorkbook";
 
-/** Excel keeps a time of day as a moment on its day zero, in 1899 or 1904. */
-const LAST_YEAR_OF_BARE_TIMES = 1904;
+/** Excel keeps a time of day as a moment on its day zero. A typed 830 is 830 days after it. */
+const DAYS_OF_BARE_TIMES = Object.values(DAY_ZERO).map((zero) => dayOf(zero / DAY_MS));
 
 /** Every tab of an .xlsx file, with its cells as the text an editor could have typed. */
 export async function readWorkbook(bytes: Buffer): Promise<Parsed<Grid[]>> {
@@ -18,8 +18,10 @@ export async function readWorkbook(bytes: Buffer): Promise<Parsed<Grid[]>> {
     return accept(
       sheets.map(({ sheet, data }, index) => {
         const rows = data.map((cells) => cells.map(cellText));
-        restoreCells(rows, surveys.value[index]!);
-        return { label: sheet, rows };
+        const survey = surveys.value[index]!;
+        restoreCells(rows, survey);
+        const struck = survey.struck.filter(({ row, column }) => rows[row]?.[column]);
+        return { label: sheet, rows, struck };
       }),
     );
   } catch {
@@ -34,19 +36,19 @@ function cellText(value: unknown): string {
   // 8:30 is stored as a fraction of a day that may fall just short of it.
   const moment = new Date(Math.round(value.getTime() / MINUTE_MS) * MINUTE_MS);
   const [day, time] = [moment.toISOString().slice(0, 10), moment.toISOString().slice(11, 16)];
-  if (moment.getUTCFullYear() <= LAST_YEAR_OF_BARE_TIMES) return time;
+  if (DAYS_OF_BARE_TIMES.includes(day)) return time;
   return time === "00:00" ? day : `${day} ${time}`;
 }
 
-/** Fills in what the editor sees in a cell and the reader gives as empty. */
-function restoreCells(rows: string[][], { merges, failures }: SheetSurvey): void {
+/** Puts what the editor sees in the cells that the reader gives otherwise. */
+function restoreCells(rows: string[][], { merges, misread }: SheetSurvey): void {
   const set = (row: number, column: number, text: string): void => {
     while (rows.length <= row) rows.push([]);
     const cells = rows[row]!;
     while (cells.length < column) cells.push("");
     cells[column] = text;
   };
-  for (const { cell, text } of failures) set(cell.row, cell.column, text);
+  for (const { cell, value } of misread) set(cell.row, cell.column, cellText(value));
   for (const { first, last } of merges) {
     const text = rows[first.row]?.[first.column];
     if (!text) continue;

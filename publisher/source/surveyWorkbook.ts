@@ -1,21 +1,32 @@
 import { posix } from "node:path";
 
+import { DAY_MS } from "@core/dates";
 import { strFromU8, unzipSync } from "fflate";
 
 import { LIMITS, MEGABYTE } from "../limits";
 import { accept, refuse, type Parsed } from "../values/parsed";
+import { sheetTooLarge, type Cell } from "./grid";
+import { hasStrike, readCellStyles, type CellStyle } from "./workbookStyles";
+import { attribute, elements, tags } from "./workbookXml";
 
-interface Cell {
-  row: number;
-  column: number;
-}
-
-/** What read-excel-file does not tell about a tab. Either would read as "not collected". */
+/** What an editor sees in a tab and read-excel-file does not tell. */
 export interface SheetSurvey {
   merges: { first: Cell; last: Cell }[];
-  /** Formulas that show an error such as #N/A, or were saved without their result. */
-  failures: { cell: Cell; text: string }[];
+  /** Dates of a Japanese era, and formulas that show an error or were saved without a result. */
+  misread: { cell: Cell; value: string | Date }[];
+  struck: Cell[];
 }
+
+/** What the tabs of a workbook share. */
+interface Shared {
+  styles: CellStyle[];
+  /** For each shared text, whether part of it is struck through. */
+  struckTexts: boolean[];
+  dayZero: number;
+}
+
+/** The days from which Excel counts dates, as epoch milliseconds. */
+export const DAY_ZERO = { usual: Date.UTC(1899, 11, 30), oldMac: Date.UTC(1904, 0, 1) };
 
 const CELL = /<(?:\w+:)?c ([^<>]*[^/<>])>(.*?)<\/(?:\w+:)?c>/gs;
 
@@ -31,51 +42,59 @@ export function surveyWorkbook(bytes: Uint8Array): Parsed<SheetSurvey[]> {
   });
   if (!withinLimit()) return refuse("unpackedTooLarge", { limit: LIMITS.unpackedMegabytes });
 
-  const xmlAt = (path: string): string => strFromU8(parts[path]!);
+  const xmlAt = (path: string): string => strFromU8(parts[path] ?? new Uint8Array());
+  const [workbook, texts] = [xmlAt("xl/workbook.xml"), xmlAt("xl/sharedStrings.xml")];
+  const shared: Shared = {
+    styles: readCellStyles(xmlAt("xl/styles.xml")),
+    struckTexts: hasStrike(texts) ? elements(texts, "si").map(hasStrike) : [],
+    dayZero: attribute(workbook, "date1904") === "1" ? DAY_ZERO.oldMac : DAY_ZERO.usual,
+  };
   const paths = new Map(
     tags(xmlAt("xl/_rels/workbook.xml.rels"), "Relationship")
       .filter((tag) => attribute(tag, "Type").endsWith("/worksheet"))
       .map((tag) => [attribute(tag, "Id"), posix.resolve("/xl", attribute(tag, "Target"))]),
   );
   const surveys: SheetSurvey[] = [];
-  for (const tag of tags(xmlAt("xl/workbook.xml"), "sheet")) {
+  for (const tag of tags(workbook, "sheet")) {
     const path = paths.get(attribute(tag, "\\w+:id"));
     if (!path) continue;
-    const survey = surveySheet(xmlAt(path.slice(1)));
+    const survey = surveySheet(xmlAt(path.slice(1)), shared);
     if (!survey.ok) return survey;
     surveys.push(survey.value);
   }
   return accept(surveys);
 }
 
-function surveySheet(xml: string): Parsed<SheetSurvey> {
-  const failures: SheetSurvey["failures"] = [];
+function surveySheet(xml: string, { styles, struckTexts, dayZero }: Shared): Parsed<SheetSurvey> {
+  const misread: SheetSurvey["misread"] = [];
+  const struck: Cell[] = [];
   let [height, width] = [0, 0];
-  for (const [, attributes, content] of xml.matchAll(CELL)) {
-    const cell = cellAt(attribute(attributes!, "r"));
+  for (const [, attributes = "", content = ""] of xml.matchAll(CELL)) {
+    const cell = cellAt(attribute(attributes, "r"));
     height = Math.max(height, cell.row + 1);
     width = Math.max(width, cell.column + 1);
-    if (!/<(?:\w+:)?f[ />]/.test(content!) && !attributes!.includes('t="e"')) continue;
-    const result = /<(?:\w+:)?v>([^<]*)/.exec(content!)?.[1];
-    const kind = attribute(attributes!, "t");
-    if (kind === "e" || (!result && kind !== "str"))
-      failures.push({ cell, text: result || "#N/A" });
-  }
-  if (height > LIMITS.rows || width > LIMITS.columns || height * width > LIMITS.cells) {
-    return refuse("sheetTooLarge", { rows: LIMITS.rows, columns: LIMITS.columns });
+    if (height > LIMITS.rows || width > LIMITS.columns || height * width > LIMITS.cells) {
+      return sheetTooLarge();
+    }
+
+    const kind = attribute(attributes, "t") || "n";
+    const style = styles[Number(attribute(attributes, "s"))];
+    const stored = /<(?:\w+:)?v>([^<]*)/.exec(content)?.[1];
+    if (kind === "e" || (!stored && kind !== "str" && /<(?:\w+:)?f[ />]/.test(content))) {
+      misread.push({ cell, value: stored || "#N/A" });
+    } else if (kind === "n" && stored && style?.eraDate) {
+      misread.push({ cell, value: new Date(dayZero + Number(stored) * DAY_MS) });
+    }
+    if (style?.struck || (kind === "s" ? struckTexts[Number(stored)] : hasStrike(content))) {
+      struck.push(cell);
+    }
   }
   const merges = tags(xml, "mergeCell").map((tag) => {
     const [first = "", last = first] = attribute(tag, "ref").split(":");
     return { first: cellAt(first), last: cellAt(last) };
   });
-  return accept({ merges, failures });
+  return accept({ merges, misread, struck });
 }
-
-const tags = (xml: string, name: string): string[] =>
-  xml.match(new RegExp(`<(?:\\w+:)?${name}\\s(?:"[^"]*"|[^">])*>`, "g")) ?? [];
-
-const attribute = (tag: string, name: string): string =>
-  new RegExp(`(?:^|\\s)${name}=["']([^"']*)`).exec(tag)?.[1] ?? "";
 
 function cellAt(address: string): Cell {
   const letters = address.replace(/\d+$/, "");

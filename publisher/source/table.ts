@@ -10,6 +10,8 @@ export interface Table<Field extends string> extends Layout<Field> {
   headerRow: number;
   columns: Column<Field>[];
   rows: Row<Field>[];
+  /** Titles and remarks, unless the sheet was sorted together with its header. */
+  rowsAbove: Row<Field>[];
 }
 
 const DITTO = /^(?:〃|同上)$/;
@@ -37,10 +39,16 @@ export function openTable<Field extends string>(
     columnsOf: byField(false),
     englishColumnsOf: byField(true),
     rows: [],
+    rowsAbove: [],
   };
   if (!hasSoundHeader(table, spec)) return undefined;
 
   const headerCells = grid.rows[header.index] ?? [];
+  table.rowsAbove = grid.rows
+    .slice(0, header.index)
+    .flatMap((cells, index) => (isBlank(cells) ? [] : new Row(table, index + 1, cells)));
+  // Some programs end every row but the header with a separator.
+  const usualWidth = Math.max(headerCells.length, medianWidth(grid.rows.slice(header.index + 1)));
   let above: string[] = [];
   for (let index = header.index + 1; index < grid.rows.length; index++) {
     const typed = grid.rows[index]!;
@@ -55,7 +63,10 @@ export function openTable<Field extends string>(
       row.warn("ignoredRemark", columns[cells.findIndex(Boolean)]);
     } else if (header.score > 0 && !isBlank(cells.slice(headerCells.length))) {
       row.error("tooManyCells", columns[cells.findLastIndex(Boolean)]);
-    } else table.rows.push(row);
+    } else {
+      if (spec.shiftsSilently && cells.length > usualWidth) row.warn("extraSeparator");
+      table.rows.push(row);
+    }
     above = cells;
   }
   return table;
@@ -73,6 +84,16 @@ export function openSimpleTable<Field extends string>(
   return table;
 }
 
+/** An entry above the header would be passed over as a title. */
+export function reportEntriesAbove<Field extends string>(
+  table: Table<Field>,
+  isEntry: (row: Row<Field>) => boolean,
+): void {
+  for (const row of table.rowsAbove.filter(isEntry)) {
+    row.error("aboveHeader", undefined, { header: table.headerRow });
+  }
+}
+
 /** The columns that hold something and are no field. */
 export function unknownColumns<Field extends string>(table: Table<Field>): Column<Field>[] {
   return table.columns.filter(
@@ -86,6 +107,14 @@ export function listIgnored<Field extends string>(
 ): void {
   if (columns.length === 0) return;
   report.warn("ignoredColumns", { sheet }, { columns: columns.map(describeColumn).join(", ") });
+}
+
+function medianWidth(rows: string[][]): number {
+  const widths = Uint16Array.from(
+    rows.filter((cells) => !isBlank(cells)),
+    (cells) => cells.length,
+  ).sort();
+  return widths[(widths.length - 1) >> 1] ?? 0;
 }
 
 function withHeaderlessColumns<Field extends string>(

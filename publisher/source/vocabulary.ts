@@ -1,6 +1,6 @@
 import type { Vocabulary } from "../values/choices";
 
-// The names that sheets and columns go by. docs/sheets.md lists them.
+// The names that sheets and columns go by. docs/sheets.md lists the first of each.
 
 export const SHEET_NAMES = {
   city: "自治体 自治体情報 基本情報 基本設定 市区町村 設定",
@@ -19,6 +19,8 @@ export interface SheetSpec<Field extends string> {
   required: NoInfer<Field>[];
   /** Fields that several columns may fill, such as 注意点 and 諸注意, or 地区名1 and 地区名2. */
   repeatable?: NoInfer<Field>[];
+  /** Whether cells still make sense in the next column, where an unquoted comma puts them. */
+  shiftsSilently?: boolean;
 }
 
 const spec = <Field extends string>(sheet: SheetSpec<Field>): SheetSpec<Field> => sheet;
@@ -43,6 +45,8 @@ export const CITY_KEYS = {
   url: "ホームページ ウェブサイト website",
   attribution: "出典 クレジット 著作権表示",
 };
+
+export const CITY = spec({ columns: CITY_KEYS, required: [] });
 
 export const WASTE_TYPES = spec({
   columns: {
@@ -80,6 +84,7 @@ export const SCHEDULE = spec({
   },
   required: [],
   repeatable: ["area", "zone", "wasteType"],
+  shiftsSilently: true,
 });
 
 export const EXCEPTIONS = spec({
@@ -140,7 +145,7 @@ export const NOTICES = spec({
 });
 
 export const SHEET_SPECS: Record<SheetName, SheetSpec<string>> = {
-  city: { columns: CITY_KEYS, required: [] },
+  city: CITY,
   wasteTypes: WASTE_TYPES,
   schedule: SCHEDULE,
   exceptions: EXCEPTIONS,

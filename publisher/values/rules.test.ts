@@ -31,6 +31,7 @@ test.each([
   [[9, 13], "第2月・木曜日"],
   [[3, 8, 10, 17, 24], "金曜日 第2水曜日|第2水曜日 金曜日|第2水曜日・毎週金曜日|水2 金"],
   [[1, 15], "2026/04/01,2026/04/15|20260401 20260415|令和8年4月1日、R8.4.15(水)|毎月1日・15日"],
+  [[3, 7, 10, 17, 24], "2026/04/07・毎週金曜日|金曜日 2026/04/07|2026/04/07(火)、金"],
   [[], "なし|－|第5月曜日"],
 ])("April has %j by each of %s", (dates, texts) => {
   for (const text of texts.split("|")) expect([text, datesOf(text)]).toEqual([text, dates]);
@@ -58,6 +59,14 @@ test.each([
   ...["第1・3", "水13", "4月 第1水曜日", "2026/04/01〜2026/04/03"],
 ])("%s is an error", (text) => {
   expect(parseRules(text).ok).toBe(false);
+});
+
+test.each([
+  ["weekdayBesideDate", "2026/04/07 火|2026/04/07 水曜日 2026/04/21|隔週 2026/04/07 火曜日"],
+  ["idleRule", "火曜日 隔週 2026/04/07|火 2026/04/07|水曜日 第1・3水曜日|月・木 隔週 2026/04/06"],
+  ["ambiguousRule", "火・金1・3|月・水・金2"],
+])("a weekday that may not mean every week is %s", (code, texts) => {
+  for (const text of texts.split("|")) expect([text, datesOf(text)]).toEqual([text, code]);
 });
 
 const nthRule = fc.record({

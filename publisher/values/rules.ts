@@ -1,4 +1,4 @@
-import type { Day } from "@core/dates";
+import { weekdayOf, type Day } from "@core/dates";
 
 import { confirmWeekday, DATE_PATTERN, parseDay, WEEKDAY_KANJI } from "./days";
 import { accept, refuse, type Parsed } from "./parsed";
@@ -29,6 +29,8 @@ const WEEK = String.raw`(?:第 ?[1-5](?!\d)|[1-5](?!\d)(?: ?(?:回目|番目))?|
 const WEEKS = `${WEEK}(?:(?:${GAP}|\\.|(?=第))${WEEK})*`;
 // A bare 4月 or 1日 is part of a date, not the fourth Monday or the first Sunday.
 const NOT_A_DATE = String.raw`(?!\d(?:(?:${GAP}|\.)\d)* ?[月日](?! ?曜))`;
+// One weekday after a date may be that date's own, or a weekly rule.
+const LOOSE_WEEKDAY = `(?=(?<loose> ${WEEKDAY})(?:$|${GAP}(?!${KANJI}))|)`;
 const CLAUSE_END = new RegExp(
   `(?: ?${MARK})+ ?| |$|(?<=曜|曜日)(?=第|毎|${KANJI}曜)|(?<=\\))`,
   "y",
@@ -41,14 +43,16 @@ const clause = (pattern: string, read: Clause[1]): Clause => [new RegExp(pattern
 
 /** Each way to write one rule. At each place in a cell, the first that fits is taken. */
 const CLAUSES: Clause[] = [
-  clause(`(?<date>${DATE_PATTERN})`, ({ date }) => {
+  clause(`(?<date>${DATE_PATTERN})${LOOSE_WEEKDAY}`, ({ date, loose }) => {
+    if (loose) return refuse("weekdayBesideDate");
     const day = parseDay(date!);
     return day.ok ? accept({ kind: "date", day: day.value }) : day;
   }),
   // 隔週 2026/04/06, 隔水20150114, 隔週水曜日(2026/04/08から)
   clause(
-    `隔週? ?(?:の?(?<weekday>${KANJI})(?:曜日?)?)?[ :]?(?<open>\\()?(?<date>${DATE_PATTERN})(?: ?(?:から|~|起点))?(?<close>\\))?`,
-    ({ weekday, date, open, close }) => {
+    `隔週? ?(?:の?(?<weekday>${KANJI})(?:曜日?)?)?[ :]?(?<open>\\()?(?<date>${DATE_PATTERN})(?: ?(?:から|~|起点))?(?<close>\\))?${LOOSE_WEEKDAY}`,
+    ({ weekday, date, open, close, loose }) => {
+      if (loose) return refuse("weekdayBesideDate");
       if (Boolean(open) !== Boolean(close)) return refuse("badRule");
       let day = parseDay(date!);
       if (day.ok && weekday) day = confirmWeekday(day.value, weekday);
@@ -91,7 +95,8 @@ const CLAUSES: Clause[] = [
   clause(
     // A lone 日 after 曜 or 曜日 is more likely a stray than a Sunday.
     `(?:毎週の? ?|毎(?=${KANJI}曜))?(?!(?<=曜|曜 )日(?!曜))(?<days>${KANJI}+(?: ?曜日?)?)` +
-      `(?=(?<loose>${JOIN}${WEEKDAY} ?\\()|)`,
+      // The weeks in 火・金(第1) or 火・金1 may be meant for both.
+      `(?=(?<loose>${JOIN}${WEEKDAY} ?\\(|(?<!曜|曜日)(?: ?・ ?${KANJI}){1,6}[1-5])|)`,
     ({ days, loose }) =>
       loose ? refuse("ambiguousRule") : accept({ kind: "weekly", weekdays: weekdaysIn(days!) }),
   ),
@@ -113,7 +118,17 @@ export function parseRules(text: string): Parsed<Rule[]> {
     CLAUSE_END.lastIndex = found.end;
     if (!CLAUSE_END.test(written)) return refuse("badRule");
   }
-  return accept(rules);
+  return hasIdleRule(rules) ? refuse("idleRule") : accept(rules);
+}
+
+/** In `火曜日 隔週 2026/04/07` the weekday only describes the other rule, and is not every week. */
+function hasIdleRule(rules: Rule[]): boolean {
+  const weekly = new Set(rules.flatMap((rule) => (rule.kind === "weekly" ? rule.weekdays : [])));
+  return rules.some((rule) => {
+    if (rule.kind === "nth") return rule.weekdays.some((weekday) => weekly.has(weekday));
+    if (rule.kind === "fortnightly") return weekly.has(weekdayOf(rule.from));
+    return rule.kind === "date" && weekly.has(weekdayOf(rule.day));
+  });
 }
 
 function clauseAt(text: string, at: number): { rule: Parsed<Rule>; end: number } | undefined {

@@ -5,6 +5,7 @@ const DASHES = /[‐‑‒–—―−]/g;
 
 /** A cell's text without what only the saving program put there. */
 export function cleanCell(text: string): string {
+  if (!text) return text;
   return (
     text
       .replace(/\r\n?|[\v\f]/g, "\n")

@@ -1,3 +1,4 @@
+import { MAX_UTC_OFFSET_MINUTES } from "@core/content/types";
 import { isTime, makeTime, type Day, type Time } from "@core/dates";
 
 import { DATE_PATTERN, parseDay } from "./days";
@@ -10,7 +11,6 @@ const AFTERNOON = ["午後", "夜", "pm"];
 const DATE_THEN_TIME = new RegExp(String.raw`^(?<date>${DATE_PATTERN})(?:[\st]*(?<time>.+))?$`);
 const OFFSET = /^(?:utc|gmt)?([+-]?)(\d{1,2})(?::?([0-5]\d)(?::00)?)?$/;
 const JAPAN_OFFSET_MINUTES = 9 * 60;
-const MAX_OFFSET_MINUTES = 14 * 60;
 
 export function parseTime(text: string): Parsed<Time> {
   const parts = TIME.exec(nameKey(text).replace(/([ap])\.m\./, "$1m"))?.groups;
@@ -42,7 +42,7 @@ export function parseUtcOffset(text: string): Parsed<number> {
   }
   const match = OFFSET.exec(written);
   const minutes = match ? Number(match[2]) * 60 + Number(match[3] ?? 0) : Infinity;
-  if (minutes > MAX_OFFSET_MINUTES) return refuse("badOffset");
+  if (minutes > MAX_UTC_OFFSET_MINUTES) return refuse("badOffset");
   return accept(match?.[1] === "-" ? 0 - minutes : minutes);
 }
 
