@@ -1,3 +1,3 @@
 export { buildFaqIndex, type FaqIndex } from "./buildIndex";
 export { faqHighlightRanges } from "./highlight";
-export { type FaqHit, type FaqSearchOptions, searchFaqs } from "./search";
+export { type FaqHit, searchFaqs } from "./search";

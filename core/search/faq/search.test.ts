@@ -105,6 +105,14 @@ describe("a question", () => {
     "Where is my passport?",
   ])("%j brings nothing", (query) => expect(idsIn(index, query)).toEqual([]));
 
+  test("keeps a word of one kanji that a later compound repeats", () => {
+    const shoes = indexOf([
+      makeFaq("shoes", "靴はどうしますか", "はい。"),
+      makeFaq("other", "その他", "はい。"),
+    ]);
+    expect(idsIn(shoes, "靴や長靴は？")).toEqual(["shoes"]);
+  });
+
   test("is read from the start of a pasted page", () => {
     expect(idsIn(index, "台風の日は？".repeat(2000))).toEqual(["typhoon"]);
   });

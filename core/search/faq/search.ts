@@ -14,7 +14,7 @@ export interface FaqHit {
   terms: Term[];
 }
 
-export interface FaqSearchOptions {
+interface FaqSearchOptions {
   /** The original, untranslated category. */
   category?: string;
 }

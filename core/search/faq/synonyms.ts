@@ -51,7 +51,7 @@ export const SYNONYMS = `
 新聞 newspaper / しんぶん
 雑誌 magazine / ざっし
 牛乳パック 紙パック carton / ぎゅうにゅう
-衣類 古着 衣服 洋服 古布 服 clothes clothing / いるい ふるぎ ようふく ふく
+衣類 古着 衣服 洋服 古布 服 clothes / いるい ふるぎ ようふく ふく
 布団 ふとん 毛布 寝具 futon blanket bedding / もうふ
 家具 たんす 箪笥 ソファ ベッド 本棚 furniture sofa couch wardrobe / かぐ
 家電 電化製品 電気製品 appliance electronics / かでん
@@ -81,7 +81,7 @@ export const SYNONYMS = `
 害虫 虫 insect pest / むし がいちゅう
 蜂 bee wasp / はち
 臭 匂い smell odor odour stink / におい くさい
-汚れ 汚い dirty greasy soiled / よごれ きたない
+汚れ 汚い dirty greasy / よごれ きたない
 洗 すすい すすぐ ゆすい ゆすぐ wash rinse / あらう あらって あらわ
 騒音 うるさ noise noisy / そうおん
 野焼き 焼却 たき火 焚き火 bonfire / のやき たきび

@@ -55,7 +55,10 @@ export function readTerms(vocabulary: Vocabulary, query: string): Reading {
   const terms = new Map<string, Term>();
   for (const term of readings.flatMap((reading) => reading.terms)) {
     const key = `${term.spellings}/${term.stems}`;
-    terms.set(key, { ...term, count: (terms.get(key)?.count ?? 0) + 1 });
+    const earlier = terms.get(key);
+    // The 猫 of 猫と子猫 stays a word.
+    const kept = earlier && term.kind === "hint" ? earlier : term;
+    terms.set(key, { ...kept, count: (earlier?.count ?? 0) + 1 });
   }
   return { terms: [...terms.values()], hasGrammar: readings.some(({ hasGrammar }) => hasGrammar) };
 }
