@@ -1,12 +1,14 @@
+import { listMarkerOf } from "./listMarkers";
+
 const OPENING = "(（「";
 const CLOSING = ")）」";
-const LIST_MARKER = /^(?:[■□●○◆◇•・･※]\s*|[-*]\s+|\d{1,2}[.)]\s+)/;
 /** A full stop before a capital, unlike those of "1.5 m" and "e.g. a pan". */
 const LATIN_END = /^[.!?]\s+[A-Z]/;
 
 /** The first sentence of the first line. One inside brackets does not end it. */
 export function firstSentence(text: string): string {
-  const line = (text.trim().split(/[\r\n]/, 1)[0] ?? "").replace(LIST_MARKER, "").trim();
+  const [firstLine = ""] = text.trim().split(/[\r\n]/, 1);
+  const line = firstLine.slice(listMarkerOf(firstLine)?.length).trim();
   let depth = 0;
   for (let at = 0; at < line.length; at++) {
     const character = line.charAt(at);

@@ -1,4 +1,5 @@
 import { findLinks } from "./links";
+import { listMarkerOf, splitRunOnList } from "./listMarkers";
 
 export interface Span {
   text: string;
@@ -10,36 +11,25 @@ export interface Span {
 export type Block =
   { kind: "paragraph"; spans: Span[] } | { kind: "listItem"; marker: string; spans: Span[] };
 
-const DIGITS = "[0-9０-９]";
-const SYMBOL = "[■□●○◆◇▼▶★☆•・･※①-⑳]";
-/** "1." but not "1.5", and "(1)" but not the area code in "(06)6409". */
-const NUMBERED = `(?:[(（][1-9１-９]${DIGITS}?[)）]|${DIGITS}{1,2}[.．)）](?!${DIGITS}))`;
-const MARKER = new RegExp(String.raw`^(?:${SYMBOL}(?!${SYMBOL})|${NUMBERED}|[-*－＊](?=\s))`);
-/** Inside a line, ・ and digits are ordinary text, so they open an item only after a full stop. */
-const RUN_ON_BREAK = new RegExp(`。(?=[ \u3000]?(?:${SYMBOL}|${NUMBERED}|【))`, "g");
-
 /** The city's plain text as blocks to draw. Only the white space between blocks is dropped. */
 export function parseRichText(text: string): Block[] {
   const drafts: { marker?: string; lines: string[] }[] = [];
   let open: (typeof drafts)[number] | undefined;
   for (const line of text.split(/\r\n|[\n\r\u2028\u2029]/)) {
     const isIndented = /^\s/.test(line);
-    line
-      .replace(RUN_ON_BREAK, "。\n")
-      .split("\n")
-      .forEach((piece, position) => {
-        const content = piece.trim();
-        const marker = MARKER.exec(content)?.[0];
-        if (content === "") {
-          open = undefined;
-        } else if (marker && marker !== content) {
-          drafts.push((open = { marker, lines: [content.slice(marker.length).trimStart()] }));
-        } else if (open && position === 0 && (!open.marker || isIndented)) {
-          open.lines.push(content);
-        } else {
-          drafts.push((open = { lines: [content] }));
-        }
-      });
+    splitRunOnList(line).forEach((piece, position) => {
+      const content = piece.trim();
+      const marker = listMarkerOf(content);
+      if (content === "") {
+        open = undefined;
+      } else if (marker) {
+        drafts.push((open = { marker, lines: [content.slice(marker.length).trimStart()] }));
+      } else if (open && position === 0 && (!open.marker || isIndented)) {
+        open.lines.push(content);
+      } else {
+        drafts.push((open = { lines: [content] }));
+      }
+    });
   }
   return drafts.map(({ marker, lines }) => {
     const spans = toSpans(lines.join("\n"));
