@@ -1,4 +1,6 @@
-import { findRanges } from "./findRanges";
+import { findTracedRanges, traceNormalized } from "./findRanges";
+
+const findRanges = (text, needles) => findTracedRanges(traceNormalized(text), needles);
 
 test("maps matches back over half-width marks and spaces", () => {
   expect(findRanges("空き ｶﾞﾗｽ ビン", ["がらすびん"])).toEqual([{ start: 3, end: 10 }]);

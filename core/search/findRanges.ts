@@ -10,11 +10,6 @@ export interface TracedText {
   origins: TextRange[];
 }
 
-/** Where the needles, already normalised, occur in a displayed text: sorted and merged. */
-export function findRanges(displayedText: string, normalizedNeedles: string[]): TextRange[] {
-  return findTracedRanges(traceNormalized(displayedText), normalizedNeedles);
-}
-
 export function traceNormalized(displayedText: string): TracedText {
   let text = "";
   const origins: TextRange[] = [];
@@ -26,6 +21,7 @@ export function traceNormalized(displayedText: string): TracedText {
   return { text, origins };
 }
 
+/** Where the needles, already normalised, stand in the displayed text: sorted and merged. */
 export function findTracedRanges({ text, origins }: TracedText, needles: string[]): TextRange[] {
   const ranges: TextRange[] = [];
   for (const needle of needles) {
