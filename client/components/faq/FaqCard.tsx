@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from "react";
+import { memo, type ReactElement, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 
 import { localize } from "@core/content/localize";
@@ -39,11 +39,7 @@ export function FaqCard({ faq, hit, expanded, onToggle }: FaqCardProps): ReactEl
       >
         <View style={styles.texts}>
           <AppText variant="row">{mark(question)}</AppText>
-          {hit && !expanded && (
-            <AppText variant="note" color="secondary" numberOfLines={2}>
-              {mark(excerpt(answer, faqHighlightRanges(hit, answer)[0]?.start ?? 0))}
-            </AppText>
-          )}
+          {hit && !expanded && <Excerpt answer={answer} hit={hit} />}
         </View>
         <Icon name={expanded ? "chevron-up" : "chevron-down"} size={18} color="muted" />
       </Touchable>
@@ -57,6 +53,22 @@ export function FaqCard({ faq, hit, expanded, onToggle }: FaqCardProps): ReactEl
     </Card>
   );
 }
+
+// Finding the first match reads the whole answer, and every card is drawn again at each tap.
+const Excerpt = memo(function Excerpt({
+  answer,
+  hit,
+}: {
+  answer: string;
+  hit: FaqHit;
+}): ReactElement {
+  const text = excerpt(answer, faqHighlightRanges(hit, answer)[0]?.start ?? 0);
+  return (
+    <AppText variant="note" color="secondary" numberOfLines={2}>
+      <HighlightedText text={text} ranges={faqHighlightRanges(hit, text)} />
+    </AppText>
+  );
+});
 
 const styles = StyleSheet.create({
   card: { marginTop: 8, padding: 0 },

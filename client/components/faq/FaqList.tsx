@@ -10,7 +10,8 @@ import { CityContact } from "./CityContact";
 import { FaqCard } from "./FaqCard";
 import { keyOfRow, type FaqRow } from "./faqRows";
 
-export interface FaqListProps {
+/** What the screen keeps for a list, whether of all the questions or of results. */
+export interface FaqListState {
   /** Kept outside the rows, which are recycled as they scroll. */
   expandedIds: ReadonlySet<string>;
   onToggle: (id: string) => void;
@@ -18,7 +19,7 @@ export interface FaqListProps {
   startId?: string;
 }
 
-interface RowsProps extends FaqListProps {
+interface FaqListProps extends FaqListState {
   rows: FaqRow[];
   header?: ReactElement;
   empty?: ReactElement;
@@ -31,7 +32,7 @@ export function FaqList({
   expandedIds,
   onToggle,
   startId,
-}: RowsProps): ReactElement {
+}: FaqListProps): ReactElement {
   const text = useText(faqText);
   const language = useLanguage();
   const [start] = useState(() =>

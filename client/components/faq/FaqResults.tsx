@@ -11,10 +11,10 @@ import { faqText } from "@/locales/faq";
 
 import { CityContact } from "./CityContact";
 import { DictionaryMatch } from "./DictionaryMatch";
-import { FaqList, type FaqListProps } from "./FaqList";
+import { FaqList, type FaqListState } from "./FaqList";
 import { resultRows } from "./faqRows";
 
-interface FaqResultsProps extends FaqListProps {
+interface FaqResultsProps extends FaqListState {
   index: FaqIndex;
   query: string;
   category: string | undefined;

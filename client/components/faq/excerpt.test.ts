@@ -12,3 +12,7 @@ test("a late match is shown from the start of its clause", () => {
 test("a long answer is cut, and says so", () => {
   expect(excerpt("あ".repeat(500), 0)).toBe(`${"あ".repeat(160)}…`);
 });
+
+test("a cut leaves no half of a character", () => {
+  expect(excerpt(`あ${"𠮷".repeat(100)}`, 0)).toBe(`あ${"𠮷".repeat(79)}…`);
+});

@@ -1,6 +1,7 @@
 /** A match this near the start still falls within two lines of Japanese. */
 const LEAD = 24;
 const LENGTH = 160;
+const HALF_A_CHARACTER = /[\ud800-\udbff]$/;
 const BREAK = /[\s。、]/;
 
 /** One line of an answer that shows the match at `position`, begun at a break in the text. */
@@ -12,6 +13,7 @@ export function excerpt(answer: string, position: number): string {
   }
   const text = answer
     .slice(start, start + LENGTH)
+    .replace(HALF_A_CHARACTER, "")
     .replace(/\s+/g, " ")
     .trim();
   return `${start > 0 ? "…" : ""}${text}${start + LENGTH < answer.length ? "…" : ""}`;
