@@ -1,4 +1,5 @@
 import { plainKana } from "../kana";
+import { NEVER_FIRST } from "./fold";
 
 /** How often a kanji was read in each way. Voicing is ignored, since はこ and ばこ are one reading. */
 export interface Tally {
@@ -19,7 +20,6 @@ const MAX_KANA_PER_CHARACTER = PRIOR_BY_LENGTH.length - 1;
 const DISCOUNT = 0.97;
 /** Longer texts are sentences, which teach little and would take long. */
 const MAX_TEXT_LENGTH = 40;
-const NEVER_FIRST = "ぁぃぅぇぉっゃゅょんー";
 
 /** A way of reading the text up to some character, which uses the reading up to `end`. */
 interface Path {

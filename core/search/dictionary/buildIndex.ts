@@ -1,7 +1,7 @@
 import { localize } from "../../content/localize";
 import type { Item } from "../../content/types";
 import type { Language } from "../../language";
-import type { Work } from "../../work";
+import { inSteps, type Work } from "../../work";
 import { normalize } from "../normalize";
 import { commonSpelling, KANJI, wholeKey, withoutPunctuation } from "./fold";
 import { addTo, GramIndex } from "./gramIndex";
@@ -30,21 +30,20 @@ interface Naming {
   mayReadBrackets: boolean;
 }
 
-const ALIASES_PER_STEP = 32;
+const STEP = 16;
 
-/** Indexes the items in every language. It yields after each item of each pass. */
+/** Indexes the items in every language. */
 export function* buildDictionaryIndex(items: Item[]): Work<DictionaryIndex> {
   const namings: Naming[] = [];
   const lessons: [string, string][] = [];
   const loanwords = new Set<string>();
-  for (const item of items) {
-    const naming = takeApart(item, namings.length);
+  yield* inSteps(items, STEP, (item, order) => {
+    const naming = takeApart(item, order);
     namings.push(naming);
     const { title, bareTitle, bareReading, mayReadBrackets } = naming;
     if (!mayReadBrackets && KANJI.test(bareTitle)) lessons.push([bareTitle, bareReading]);
     for (const word of katakanaWords(title)) loanwords.add(normalize(word));
-    yield;
-  }
+  });
 
   const readings = yield* KanjiReadings.learn(lessons);
   const index: DictionaryIndex = {
@@ -55,16 +54,12 @@ export function* buildDictionaryIndex(items: Item[]): Work<DictionaryIndex> {
     synonyms: synonymsByReading(readings),
     readings,
   };
-  for (const naming of namings) {
-    addNames(index, naming);
-    yield;
-  }
+  yield* inSteps(namings, STEP, (naming) => addNames(index, naming));
   // Aliases come last, to be read with everything that the names have taught.
   for (const { entry } of namings) {
     if (entry.item.aliases.length > 0) yield* addAliases(index, entry);
-    addTranslations(index, entry);
-    yield;
   }
+  yield* inSteps(namings, STEP, ({ entry }) => addTranslations(index, entry));
   return index;
 }
 
@@ -110,7 +105,8 @@ function addNames(index: DictionaryIndex, naming: Naming): void {
     if (isNew) addTerm(index, makeTerm(entry, role, text, written));
   };
   add("name", entry.name);
-  add("reading", reading, entry.name);
+  // Not through `add`: a variant of the name may have this text, and is no literal match.
+  if (reading !== entry.name) addTerm(index, makeTerm(entry, "reading", reading, entry.name));
 
   const sounds = readTitle(index.readings, naming);
   const addWord = (role: Role, start: number, end: number): void => {
@@ -148,25 +144,27 @@ function* addAliases(index: DictionaryIndex, entry: Entry): Work<void> {
   const { aliases } = entry.item;
   const texts = aliases.map(normalize);
   // Cities often list the kana of an alias themselves.
-  const known = new Set([...entry.terms.map(({ text }) => text), ...texts]);
-  for (let at = 0; at < aliases.length; at++) {
-    const alias = aliases[at] ?? "";
+  const known = new Set(texts);
+  for (const { text } of entry.terms) known.add(text);
+  yield* inSteps(aliases, STEP, (alias, at) => {
     const text = texts[at] ?? "";
     const term = makeTerm(entry, "alias", text, text, alias);
     addTerm(index, term);
-    if (KANJI.test(text)) {
-      const kana = index.readings.guess(term.bare).join("");
-      if (!KANJI.test(kana) && !known.has(kana)) {
-        known.add(kana);
-        addTerm(index, makeTerm(entry, "variant", kana, text, alias));
-      }
-    } else if (isSpaced(alias)) addPhrase(index.phrases, term, alias);
-    if (at % ALIASES_PER_STEP === ALIASES_PER_STEP - 1) yield;
-  }
+    if (!KANJI.test(text)) {
+      if (isSpaced(alias)) addPhrase(index.phrases, term, alias);
+      return;
+    }
+    const kana = index.readings.guess(term.bare).join("");
+    if (KANJI.test(kana) || known.has(kana)) return;
+    known.add(kana);
+    addTerm(index, makeTerm(entry, "variant", kana, text, alias));
+  });
+  yield;
 }
 
 function addTranslations(index: DictionaryIndex, entry: Entry): void {
   const { item } = entry;
+  if (!item.translations) return;
   const add = (written: string, alias?: string): void => {
     const text = normalize(written);
     const term = makeTerm(entry, "translation", text, text, alias);
@@ -174,7 +172,7 @@ function addTranslations(index: DictionaryIndex, entry: Entry): void {
     else addTerm(index, term);
   };
   // Languages that the interface lacks are searched as well.
-  for (const language of Object.keys(item.translations ?? {})) {
+  for (const language of Object.keys(item.translations)) {
     const { name, aliases } = localize(item, language as Language);
     if (name !== item.name) add(name);
     if (aliases !== item.aliases) for (const alias of aliases) add(alias, alias);

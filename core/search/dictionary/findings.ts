@@ -1,5 +1,5 @@
 import { typicality } from "./kinds";
-import type { DictionaryRank, Entry, Role, Term } from "./types";
+import type { DictionaryRank, Entry, Term } from "./types";
 
 /** The order of the list. Within a tier, the lower cost comes first. */
 export const TIER = {
@@ -20,19 +20,6 @@ export const TIER = {
   soundsAlike: 12,
   related: 13,
 } as const;
-
-/** Which term speaks for its item when several match equally well. */
-export const ROLE_COST: Record<Role, number> = {
-  name: 0,
-  reading: 1,
-  translation: 1,
-  alias: 2,
-  title: 3,
-  part: 4,
-  variant: 5,
-  head: 6,
-  compound: 6,
-};
 
 export interface Match {
   term: Term;

@@ -4,9 +4,12 @@ import { PLAIN_KANA, VOWEL_OF } from "../kana";
 export const START = "\u0002";
 export const END = "\u0003";
 
-export const KANJI = /[々㐀-鿿豈-\ufaff]/;
+export const KANJI = /[々㐀-鿿]/;
 export const JAPANESE = /[ぁ-ヿ々㐀-鿿]/;
 export const ALL_KANA = /^[ぁ-ゖー]+$/;
+
+/** No word or reading of a kanji begins with one of these. */
+export const NEVER_FIRST = "ぁぃぅぇぉっゃゅょんァィゥェォッャュョンー";
 
 const PUNCTUATION = /[\0-/:-@[-`{-¿×\u2010-\u2bff、。〈-〜・]/g;
 const RARE_SYLLABLE = /ゔ[ぁぃぇぉ]?|[ぢづ]/g;

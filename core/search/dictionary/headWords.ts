@@ -1,7 +1,7 @@
 import { plainKana } from "../kana";
 import { normalize } from "../normalize";
 import { EVERYDAY_READINGS } from "./everydayReadings";
-import { isKanji, withoutPunctuation } from "./fold";
+import { isKanji, NEVER_FIRST, withoutPunctuation } from "./fold";
 import type { Role } from "./types";
 
 /** A stretch of a title, by offsets into it once its punctuation is gone. */
@@ -27,7 +27,6 @@ export const MAX_TITLE_LENGTH = 100;
 const SURE_FIRST_WORD = 3;
 const SURE_LAST_WORD = 4;
 const NO_LOANWORDS = new Set<string>();
-const NEVER_FIRST = /^[ぁぃぅぇぉっゃゅょんァィゥェォッャュョンー々]/;
 
 /** A name without its brackets, in one width but with its katakana, which show where words end. */
 export function titleOf(name: string): string {
@@ -102,7 +101,7 @@ function roleOfEnding(
   ending: string,
   loanwords: Set<string>,
 ): HeadWord["role"] | null {
-  if (NEVER_FIRST.test(ending)) return null;
+  if (NEVER_FIRST.includes(ending.charAt(0)) || ending.startsWith("々")) return null;
   const from = scriptOf(before.charAt(before.length - 1));
   const to = scriptOf(ending.charAt(0));
   if (ending.length < 2 && to !== "kanji") return null;

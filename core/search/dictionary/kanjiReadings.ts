@@ -1,4 +1,4 @@
-import type { Work } from "../../work";
+import { inSteps, type Work } from "../../work";
 import { plainKana } from "../kana";
 import { align, type Alignment, type Tally } from "./align";
 import { EVERYDAY_READINGS } from "./everydayReadings";
@@ -6,6 +6,7 @@ import { isKanji, KANJI } from "./fold";
 
 /** A first pass shares readings out by length alone; each later one by what the last found. */
 const LEARNING_PASSES = 2;
+const LESSONS_PER_STEP = 16;
 const MAX_SPELLINGS = 8;
 const EVERYDAY_WORD = new RegExp([...EVERYDAY_READINGS.keys()].join("|"), "g");
 /** A context is the code of the character after, minus that of the kanji before, or one of these. */
@@ -27,11 +28,10 @@ export class KanjiReadings {
     let last = new KanjiReadings();
     for (let pass = 0; pass < LEARNING_PASSES; pass++) {
       const next = new KanjiReadings();
-      for (const [text, reading] of lessons) {
+      yield* inSteps(lessons, LESSONS_PER_STEP, ([text, reading]) => {
         const alignment = last.align(text, reading);
         if (alignment) next.note(text, alignment.sounds);
-        yield;
-      }
+      });
       last = next;
     }
     return last;

@@ -17,7 +17,8 @@ export function typicality(term: Term): number {
   const { entry } = term;
   if (exclusionOf(entry)) return -1;
   const kinds = countKinds(term);
-  return kinds < SURE_KINDS ? 0 : kinds / (entry.titleLength + 1);
+  // A qualified name gains a kind or two from the spellings of its own qualifier.
+  return isEnding(term.role) && kinds < SURE_KINDS ? 0 : kinds / (entry.titleLength + 1);
 }
 
 /**
@@ -29,10 +30,13 @@ export function countKinds(term: Term): number {
   if (entry.item.aliases.length === 0) return 0;
   const word = (term.alias === undefined ? term : (ownEnding(term) ?? term)).bare;
   const kinds = new Set<string>();
+  let counted: string | undefined;
   for (const { alias, bare } of entry.terms) {
-    if (alias !== undefined && bare.length > word.length && bare.endsWith(word)) {
-      kinds.add(characterBefore(bare, word));
-    }
+    // An alias is followed by its own spelling in kana.
+    if (alias === undefined || alias === counted) continue;
+    if (bare.length === word.length || !bare.endsWith(word)) continue;
+    kinds.add(characterBefore(bare, word));
+    counted = alias;
   }
   return kinds.size;
 }

@@ -1,6 +1,5 @@
-import { END, isKanji, soundKey, START, withoutPunctuation } from "./fold";
-import { ROLE_COST } from "./findings";
 import { plainKana } from "../kana";
+import { END, isKanji, START, wholeKey, withoutPunctuation } from "./fold";
 import { withCounterparts } from "./kinds";
 import type { DictionaryIndex, Term } from "./types";
 
@@ -9,9 +8,8 @@ const MIN_LENGTH_TO_IGNORE_VOICING = 4;
 
 /** Every term, head words included, that sounds like the whole of a normalised text. */
 export function soundAlikes(index: DictionaryIndex, text: string): Term[] {
-  const sound = soundKey(withoutPunctuation(text));
-  if (!sound) return [];
-  const key = START + sound + END;
+  const key = wholeKey(withoutPunctuation(text));
+  if (key === START + END) return [];
   const terms = index.grams.candidates(key).filter((term) => term.key === key);
   return terms.concat(index.heads.get(key) ?? []);
 }
@@ -38,27 +36,3 @@ export function sameWords(index: DictionaryIndex, text: string): Term[] {
 function hasOwnKanji(text: string, other: string): boolean {
   return text.split("").some((character) => isKanji(character) && !other.includes(character));
 }
-
-/**
- * The cost of one of several terms that all match a whole word. An item that lists the word as
- * an alias and also bears it in its name goes before one that is merely associated with it.
- */
-export function wholeWordCost(term: Term, rivals: Term[]): number {
-  let ownName = ROLE_COST.compound + 1;
-  if (term.alias !== undefined) {
-    for (const { entry, alias, role } of rivals) {
-      if (entry === term.entry && alias === undefined) ownName = Math.min(ownName, ROLE_COST[role]);
-    }
-  }
-  return ROLE_COST[term.role] + ownName / (ROLE_COST.compound + 2);
-}
-
-/**
- * The cost of a name without its brackets. It follows an alias that its item also bears in its
- * name, and beats any other: カセットコンロ is the stove, though its canister lists the word too.
- */
-export const OWN_TITLE_COST =
-  ROLE_COST.alias + (ROLE_COST.compound + 0.5) / (ROLE_COST.compound + 2);
-
-/** The cost of a word that only aliases end in, which follows every word of a name. */
-export const ALIAS_HEAD_COST = ROLE_COST.compound + 1;

@@ -5,7 +5,7 @@ import { makeProbe, overlap, type Probe, type StandIn } from "./overlap";
 import { STAND_INS } from "./synonyms";
 import type { DictionaryIndex, Term } from "./types";
 
-const SHORTLIST_SIZE = 60;
+const SHORTLIST_SIZE = 100;
 /** Keeps the shortest terms from filling the shortlist. */
 const LENGTH_DAMPING = 4;
 const MIN_SCORE = 0.3;

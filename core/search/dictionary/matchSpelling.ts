@@ -1,8 +1,8 @@
+import { partialCost, wholeWordCost } from "./costs";
 import { spellingDistance } from "./distance";
 import { type Findings, TIER } from "./findings";
 import { ALL_KANA, innerKey, soundKey, START, withoutPunctuation } from "./fold";
-import { sameWords, soundAlikes, wholeWordCost } from "./lookup";
-import { partialCost } from "./matchLiteral";
+import { sameWords, soundAlikes } from "./lookup";
 import type { DictionaryIndex, DictionaryRank, Term } from "./types";
 
 /** Makes the smallest difference in spelling outweigh any difference in role. */

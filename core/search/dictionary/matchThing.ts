@@ -1,12 +1,10 @@
-import { type Findings, ROLE_COST, TIER } from "./findings";
+import { ALIAS_HEAD_COST, OWN_TITLE_COST, ROLE_COST, SYNONYM_COST } from "./costs";
+import { type Findings, TIER } from "./findings";
 import { withoutPunctuation } from "./fold";
 import { isEnding, MAX_TITLE_LENGTH } from "./headWords";
 import { aliasHeads, countKinds, ownEnding, SURE_KINDS } from "./kinds";
-import { ALIAS_HEAD_COST, OWN_TITLE_COST, sameWords } from "./lookup";
+import { sameWords } from "./lookup";
 import type { DictionaryIndex, Term } from "./types";
-
-/** An item called by a synonym is the thing. One whose name ends in the word is a kind of it. */
-const SYNONYM_COST = ROLE_COST.head - 0.5;
 
 /**
  * Lifts the thing itself above the prefix matches, which are mostly its accessories: a cover for
@@ -26,7 +24,7 @@ export function matchThing(index: DictionaryIndex, found: Findings, typed: strin
     if (term.role === "title" && term.text === typed) {
       found.add(term, "exact", TIER.exact, OWN_TITLE_COST, [typed]);
     } else if (term.alias !== undefined) {
-      lift(term, ROLE_COST.head);
+      lift(term, ROLE_COST.variant);
     } else if (term.role !== "compound" || trustsCompounds || countKinds(term) >= SURE_KINDS) {
       lift(term, ROLE_COST[term.role]);
     }

@@ -1,6 +1,7 @@
+import { ROLE_COST } from "./costs";
 import { isOneEditApart, spellingDistance } from "./distance";
-import { type Findings, ROLE_COST, TIER } from "./findings";
-import { ALL_KANA, END, soundKey, START, withoutPunctuation } from "./fold";
+import { type Findings, TIER } from "./findings";
+import { ALL_KANA, soundKey, wholeKey, withoutPunctuation } from "./fold";
 import type { DictionaryIndex } from "./types";
 
 /** In anything shorter, one edit makes another word more often than a slip. */
@@ -21,7 +22,7 @@ export function matchTypo(index: DictionaryIndex, found: Findings, text: string)
   if (bare.length < minLength) return false;
   const maxDistance = bare.length === minLength ? MAX_SHORT_DISTANCE : MAX_DISTANCE;
   const sound = soundKey(bare);
-  const key = START + sound + END;
+  const key = wholeKey(bare);
   let isFound = false;
   // One slip leaves at least one end of a word as it was.
   const spared = Math.max(1, Math.floor(sound.length / 2) - 1) + 1;

@@ -1,5 +1,5 @@
 import { plainKana } from "../kana";
-import { isKanji, KANJI } from "./fold";
+import { isKanji, KANJI, NEVER_FIRST } from "./fold";
 import type { DictionaryIndex, Term } from "./types";
 
 /** How much a character says about what the thing is. A kanji adds its rarity. */
@@ -25,7 +25,6 @@ const WHOLE_SHARE = 0.9;
 /** Kana from this length on are a word, whether or not it is a known one. */
 const SURE_WORD_LENGTH = 5;
 const PARTICLES = "の用製";
-const NEVER_FIRST = "ーんっゃゅょぁぃぇぉ";
 
 /** A word that may take the place of a stretch of the query. */
 export interface StandIn {

@@ -5,7 +5,7 @@ import { makeItem } from "../../../test-support/packages";
 import { describeWithRealData, readRealData } from "../../../test-support/realData";
 import { finish } from "../../work";
 import { normalize } from "../normalize";
-import { buildDictionaryIndex, highlightRanges, searchDictionary } from ".";
+import { buildDictionaryIndex, findByName, highlightRanges, searchDictionary } from ".";
 
 const item = (name, reading, en = "", fields = {}) =>
   makeItem(name, name, { reading, translations: { en: { name: en } }, ...fields });
@@ -71,6 +71,11 @@ test.each(["", "  ", "qxzjkw", "ぬへもゆろ", "ん".repeat(10_000)])(
     expect(hitsIn(index, query)).toEqual([]);
   },
 );
+
+test("a reading matches literally, even when it is only another spelling of the name", () => {
+  const [hit] = hitsIn(build([item("かんづめ", "かんずめ")]), "かんず");
+  expect(hit.rank).toBe("prefix");
+});
 
 test("keeps guesses apart from results", () => {
   expect(searchDictionary(index, "せんうぷき").results).toEqual([]);
@@ -190,6 +195,26 @@ test("exact precedes prefix precedes substring, with every looser match after th
     }),
     { numRuns: 300 },
   );
+});
+
+test("what is found without an index heads the full results, in one bin", () => {
+  const text = fc.string({ unit: fc.constantFrom(..."かずづ"), minLength: 1, maxLength: 2 });
+  const rows = fc.array(fc.tuple(text, text, text, fc.constantFrom("burnable", "metal")));
+  let earlyCount = 0;
+  fc.assert(
+    fc.property(rows, text, (fields, query) => {
+      const items = fields.map(([name, reading, alias, wasteTypeId], id) =>
+        makeItem(`${id}`, name, { reading, aliases: [alias], wasteTypeId }),
+      );
+      const early = finish(findByName(items, toKatakana(query)));
+      const first = hitsIn(build(items), query).slice(0, early.length);
+      expect(new Set(first.map((hit) => hit.item))).toEqual(new Set(early));
+      expect(new Set(early.map((found) => found.wasteTypeId)).size).toBeLessThan(2);
+      earlyCount += early.length;
+    }),
+    { numRuns: 300 },
+  );
+  expect(earlyCount).toBeGreaterThan(0);
 });
 
 test("any name, whatever its characters, finds its item and marks only its own text", () => {

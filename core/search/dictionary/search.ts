@@ -1,10 +1,11 @@
 import { goesIn } from "../../content/itemTypes";
 import { normalize } from "../normalize";
 import { readRomaji } from "../romaji";
+import { ALIAS_HEAD_COST } from "./costs";
 import { Findings, type Match, TIER } from "./findings";
-import { JAPANESE, commonSpelling } from "./fold";
+import { commonSpelling, JAPANESE } from "./fold";
 import { aliasHeads } from "./kinds";
-import { ALIAS_HEAD_COST, sameWords, soundAlikes } from "./lookup";
+import { sameWords, soundAlikes } from "./lookup";
 import { matchLiteral } from "./matchLiteral";
 import { guessPhrases, matchPhrases } from "./matchPhrases";
 import { matchRelated } from "./matchRelated";

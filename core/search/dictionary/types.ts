@@ -56,12 +56,12 @@ export interface Term {
   text: string;
   /** `text` without punctuation. */
   bare: string;
-  /** The sound key of `text`, between START and END. */
+  /** The sound key of `bare`, between START and END. */
   key: string;
   /** The normalised words that `text` is the reading of, or else `text` again. */
   written: string;
   alias: string | undefined;
-  /** Belongs to the gram index. */
+  /** Scratch space for the gram index. */
   tally: number;
 }
 
