@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import type { ReactElement, Ref } from "react";
-import { StyleSheet, View } from "react-native";
+import { useSyncExternalStore, type ReactElement, type Ref } from "react";
+import { Keyboard, Platform, StyleSheet, View } from "react-native";
 
 import { COLUMN, GUTTER } from "@/constants/layout";
 
@@ -10,13 +10,18 @@ interface ListProps<Row> extends FlashListProps<Row> {
 
 // By default FlashList pins the visible row, and new top results would land above the screen.
 const UNPINNED = { disabled: true };
+/** FlashList's default on phones. In a browser it is twice this, which slows every new list. */
+const DRAW_DISTANCE = 250;
+const BOTTOM_PADDING = 24;
 
 /** A long list in the centred column. Change its `key` with the query to start again at the top. */
 export function List<Row>(props: ListProps<Row>): ReactElement {
+  const paddingBottom = BOTTOM_PADDING + useSyncExternalStore(onKeyboardChange, keyboardInset);
   return (
     <View style={styles.frame}>
       <FlashList
-        contentContainerStyle={styles.content}
+        contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
+        drawDistance={DRAW_DISTANCE}
         automaticallyAdjustKeyboardInsets
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
@@ -27,7 +32,23 @@ export function List<Row>(props: ListProps<Row>): ReactElement {
   );
 }
 
+/**
+ * iOS makes room itself, through `automaticallyAdjustKeyboardInsets`. Android draws edge to edge
+ * and no longer shrinks the window, so a short list could not be scrolled out from under the keys.
+ */
+function keyboardInset(): number {
+  return Platform.OS === "android" ? (Keyboard.metrics()?.height ?? 0) : 0;
+}
+
+function onKeyboardChange(listener: () => void): () => void {
+  const shown = Keyboard.addListener("keyboardDidShow", listener);
+  const hidden = Keyboard.addListener("keyboardDidHide", listener);
+  return () => {
+    shown.remove();
+    hidden.remove();
+  };
+}
+
 const styles = StyleSheet.create({
   frame: { ...COLUMN, flex: 1, paddingHorizontal: 0 },
-  content: { paddingHorizontal: GUTTER, paddingBottom: 24 },
 });

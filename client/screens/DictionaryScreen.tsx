@@ -1,8 +1,6 @@
 import { useMemo, useRef, useState, type ReactElement } from "react";
 
 import { goesIn } from "@core/content/itemTypes";
-import { buildDictionaryIndex } from "@core/search/dictionary";
-import { groupItems } from "@core/search/dictionary/browse";
 
 import { BrowseList } from "@/components/dictionary/BrowseList";
 import { SearchResults } from "@/components/dictionary/SearchResults";
@@ -12,12 +10,11 @@ import { TabHeader } from "@/components/Header";
 import { NoContent } from "@/components/NoContent";
 import { Column, Screen } from "@/components/Screen";
 import { SearchField } from "@/components/SearchField";
-import { useBuiltInSlices } from "@/hooks/useBuiltInSlices";
 import { useContent } from "@/hooks/useContent";
 import { useDebouncedQuery } from "@/hooks/useDebouncedQuery";
 import { useLargeText } from "@/hooks/useLargeText";
 import { usePart } from "@/hooks/usePart";
-import { useLanguage, useText } from "@/hooks/useText";
+import { useText } from "@/hooks/useText";
 import { commonText } from "@/locales/common";
 import { dictionaryText } from "@/locales/dictionary";
 import type { ScreenProps } from "@/navigation/routes";
@@ -32,12 +29,9 @@ export function DictionaryScreen({ route }: ScreenProps<"Dictionary">): ReactEle
 function Dictionary({ linkedQuery }: { linkedQuery: string }): ReactElement {
   const text = useText(dictionaryText);
   const { screens } = useText(commonText);
-  const language = useLanguage();
   const largeText = useLargeText();
   const { wasteTypes } = useContent();
   const items = usePart("items");
-  const index = useBuiltInSlices(items, buildDictionaryIndex);
-  const groups = useMemo(() => items && groupItems(items, language), [items, language]);
   const usedTypes = useMemo(
     () => wasteTypes.filter((type) => items?.some((item) => goesIn(item, type.id))),
     [wasteTypes, items],
@@ -63,20 +57,20 @@ function Dictionary({ linkedQuery }: { linkedQuery: string }): ReactElement {
 
   function renderList(): ReactElement | null {
     if (items === null) return null;
-    if (!query && groups)
+    if (!items) return <LoadingState />;
+    if (!query)
       return (
         <BrowseList
           key={wasteTypeId}
-          groups={groups}
+          items={items}
           wasteTypeId={wasteTypeId}
           onSearch={fillField}
         />
       );
-    if (!index) return <LoadingState />;
     return (
       <SearchResults
         key={`${wasteTypeId}/${query}`}
-        index={index}
+        items={items}
         query={query}
         wasteTypeId={wasteTypeId}
         onShowAllTypes={() => setChosenTypeId(undefined)}

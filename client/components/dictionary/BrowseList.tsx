@@ -1,21 +1,25 @@
 import type { FlashListRef } from "@shopify/flash-list";
-import { useMemo, useRef, useState, type ReactElement } from "react";
+import { useEffect, useMemo, useRef, useState, type ReactElement } from "react";
 
 import { goesIn } from "@core/content/itemTypes";
 import type { Item } from "@core/content/types";
+import { buildDictionaryIndex } from "@core/search/dictionary";
 import { OTHER_GROUP, type ItemGroup } from "@core/search/dictionary/browse";
 
+import { afterPaint } from "@/hooks/afterPaint";
+import { startBuilding } from "@/hooks/useBuiltInSlices";
 import { useText } from "@/hooks/useText";
 import { dictionaryText } from "@/locales/dictionary";
 import { useRecordsStore } from "@/store/recordsStore";
 
-import { EmptyState } from "../EmptyState";
+import { EmptyState, LoadingState } from "../EmptyState";
 import { ItemList, type ItemRow } from "./ItemList";
 import { JumpBar } from "./JumpBar";
 import { RecentSearches } from "./RecentSearches";
+import { useItemGroups } from "./useItemGroups";
 
 interface BrowseListProps {
-  groups: ItemGroup[];
+  items: Item[];
   wasteTypeId: string | undefined;
   onSearch: (query: string) => void;
 }
@@ -24,29 +28,38 @@ interface BrowseListProps {
 const PIN_AFTER = 120;
 
 /** The dictionary with an empty search field: recent searches, favourites, then every item. */
-export function BrowseList({ groups, wasteTypeId, onSearch }: BrowseListProps): ReactElement {
+export function BrowseList({ items, wasteTypeId, onSearch }: BrowseListProps): ReactElement {
   const text = useText(dictionaryText);
   const favorites = useRecordsStore((records) => records.favorites);
   const list = useRef<FlashListRef<ItemRow>>(null);
   const [pinned, setPinned] = useState(false);
 
-  const shown = useMemo(() => narrow(groups, wasteTypeId), [groups, wasteTypeId]);
-  const rows = useMemo(() => {
-    const byId = new Map(shown.flatMap(({ items }) => items.map((item) => [item.id, item])));
-    const starred = favorites.flatMap(({ itemId }) => byId.get(itemId) ?? []);
-    return [
-      ...sectionRows("favorites", text.favourites, starred),
-      ...shown.flatMap(({ label, items }) =>
+  const groups = useItemGroups(items);
+  const shown = useMemo(() => narrow(groups ?? [], wasteTypeId), [groups, wasteTypeId]);
+  const sections = useMemo(
+    () =>
+      shown.map(({ label, items }) =>
         sectionRows(label, label === OTHER_GROUP ? text.otherGroup : label, items),
       ),
-    ];
-  }, [shown, favorites, text]);
+    [shown, text],
+  );
+  const rows = useMemo(() => {
+    const ids = favorites.map(({ itemId }) => itemId);
+    return sectionRows("favorites", text.favourites, pick(shown, ids)).concat(...sections);
+  }, [shown, sections, favorites, text]);
+
+  // The index is built while the resident reaches for the keyboard, once the list is on screen.
+  useEffect(
+    () => groups && afterPaint(() => void startBuilding(items, buildDictionaryIndex)),
+    [groups, items],
+  );
 
   function jumpTo(label: string): void {
     const index = rows.findIndex((row) => row.key === label);
     void list.current?.scrollToIndex({ index, animated: false });
   }
 
+  if (!groups) return <LoadingState />;
   return (
     <>
       {shown.length > 1 && <JumpBar labels={shown.map(({ label }) => label)} onJump={jumpTo} />}
@@ -70,6 +83,16 @@ function narrow(groups: ItemGroup[], wasteTypeId: string | undefined): ItemGroup
       items: items.filter((item) => goesIn(item, wasteTypeId)),
     }))
     .filter(({ items }) => items.length > 0);
+}
+
+/** The items with these ids, in that order. */
+function pick(groups: ItemGroup[], ids: string[]): Item[] {
+  if (ids.length === 0) return [];
+  const byId = new Map<string, Item | undefined>(ids.map((id) => [id, undefined]));
+  for (const { items } of groups) {
+    for (const item of items) if (byId.has(item.id)) byId.set(item.id, item);
+  }
+  return [...byId.values()].filter((item) => item !== undefined);
 }
 
 /** A favourite is listed twice, so each row's key names its section. */

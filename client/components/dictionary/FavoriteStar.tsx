@@ -1,6 +1,4 @@
-import Ionicons from "@expo/vector-icons/Ionicons";
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 import { useText } from "@/hooks/useText";
 import { useColors } from "@/hooks/useTheme";
@@ -8,6 +6,7 @@ import { dictionaryText } from "@/locales/dictionary";
 import { toggleFavorite } from "@/store/dictionaryActions";
 import { useRecordsStore } from "@/store/recordsStore";
 
+import { Picture } from "../Icon";
 import { IconButton } from "../IconButton";
 import { toggleProps } from "../toggleProps";
 
@@ -27,13 +26,11 @@ export function FavoriteStar({ itemId, name, bordered }: FavoriteStarProps): Rea
   return (
     <IconButton
       icon={
-        <View aria-hidden>
-          <Ionicons
-            name={starred ? "star" : "star-outline"}
-            size={24}
-            color={starred ? colors.warning : colors.muted}
-          />
-        </View>
+        <Picture
+          name={starred ? "star" : "star-outline"}
+          size={24}
+          color={starred ? colors.warning : colors.muted}
+        />
       }
       label={text.favourite(name)}
       bare={!bordered}

@@ -1,13 +1,19 @@
 import { useCallback, useMemo, type ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
+import { goesIn } from "@core/content/itemTypes";
+import type { Item } from "@core/content/types";
 import {
+  buildDictionaryIndex,
+  findByName,
   searchDictionary,
   type DictionaryHit,
   type DictionaryIndex,
 } from "@core/search/dictionary";
+import type { Work } from "@core/work";
 
 import { useAppNavigation } from "@/hooks/useAppNavigation";
+import { useBuiltInSlices } from "@/hooks/useBuiltInSlices";
 import { useText } from "@/hooks/useText";
 import { dictionaryText } from "@/locales/dictionary";
 import { rememberSearch } from "@/store/dictionaryActions";
@@ -15,11 +21,11 @@ import { rememberSearch } from "@/store/dictionaryActions";
 import { AppText } from "../AppText";
 import { Button } from "../Button";
 import { Chip } from "../Chip";
-import { EmptyState } from "../EmptyState";
+import { EmptyState, LoadingState } from "../EmptyState";
 import { ItemList, type ItemRow } from "./ItemList";
 
 interface SearchResultsProps {
-  index: DictionaryIndex;
+  items: Item[];
   query: string;
   wasteTypeId: string | undefined;
   onShowAllTypes: () => void;
@@ -28,34 +34,53 @@ interface SearchResultsProps {
 /** No question is longer, and the text becomes part of a URL. */
 const MAX_FAQ_QUERY_LENGTH = 200;
 
-const rowOf = (hit: DictionaryHit): ItemRow => ({ key: `hit/${hit.item.id}`, item: hit.item, hit });
+const rowOf = (item: Item, hit?: DictionaryHit): ItemRow => ({ key: `hit/${item.id}`, item, hit });
+const findEarly = ({ items, query }: { items: Item[]; query: string }): Work<Item[]> =>
+  findByName(items, query);
 
-/** Results, then guesses. With guesses alone, the no-results message still stands above them. */
+/**
+ * Results, then guesses. With guesses alone, the no-results message still stands above them.
+ * Until the index is ready, only what is sure to come first is shown.
+ */
 export function SearchResults(props: SearchResultsProps): ReactElement {
-  const { index, query, wasteTypeId } = props;
+  const { items, query, wasteTypeId } = props;
   const text = useText(dictionaryText);
-  const { results, similar } = useMemo(
-    () => searchDictionary(index, query, { wasteTypeId }),
+  const index = useBuiltInSlices(items, buildDictionaryIndex);
+  const found = useMemo(
+    () => index && searchDictionary(index, query, { wasteTypeId }),
     [index, query, wasteTypeId],
   );
+  const request = useMemo(() => ({ items, query }), [items, query]);
+  const early = useBuiltInSlices(index ? null : request, findEarly);
   const remember = useCallback(() => rememberSearch(query), [query]);
+
+  if (!index || !found) {
+    const sure = early?.filter((item) => wasteTypeId === undefined || goesIn(item, wasteTypeId));
+    if (!sure?.length) return <LoadingState />;
+    const rows = sure.map((item) => rowOf(item));
+    return <ItemList data={rows} onOpen={remember} ListFooterComponent={<LoadingState />} />;
+  }
+  const { results, similar } = found;
   const rows: ItemRow[] = [
-    ...results.map(rowOf),
+    ...results.map((hit) => rowOf(hit.item, hit)),
     ...(similar.length > 0 ? [{ key: "similar", heading: text.similar }] : []),
-    ...similar.map(rowOf),
+    ...similar.map((hit) => rowOf(hit.item, hit)),
   ];
   return (
     <ItemList
       data={rows}
       onOpen={remember}
       ListHeaderComponent={
-        results.length === 0 ? <NoMatch {...props} compact={similar.length > 0} /> : null
+        results.length === 0 ? (
+          <NoMatch {...props} index={index} compact={similar.length > 0} />
+        ) : null
       }
     />
   );
 }
 
 interface NoMatchProps extends SearchResultsProps {
+  index: DictionaryIndex;
   /** Leaves room for the guesses above an open keyboard. */
   compact: boolean;
 }
