@@ -28,7 +28,7 @@ const NO_INSETS = {
 export default function App(): ReactElement {
   const scheme = useColorScheme() === "dark" ? "dark" : "light";
   const [restarted, setRestarted] = useState(false);
-  useAppLifecycle(loadLaterScreens);
+  const launching = useAppLifecycle(loadLaterScreens);
 
   async function restart(): Promise<void> {
     setRestarted(true);
@@ -44,7 +44,7 @@ export default function App(): ReactElement {
         >
           <StatusBar style="auto" />
           <ErrorBoundary onRestart={restart}>
-            <Root atHome={restarted} />
+            <Root atHome={restarted} launching={launching} />
             <Duties />
           </ErrorBoundary>
         </SafeAreaView>

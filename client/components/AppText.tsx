@@ -1,11 +1,15 @@
 import type { ReactElement } from "react";
-import { StyleSheet, Text, type TextProps } from "react-native";
+import { StyleSheet } from "react-native";
 
 import type { ColorName } from "@/constants/colors";
 import { textSize } from "@/constants/layout";
 import { useColors } from "@/hooks/useTheme";
 
-export interface AppTextProps extends TextProps {
+import { Words } from "./elements";
+import type { WordsProps } from "./elements.types";
+import { inked } from "./paint";
+
+export interface AppTextProps extends WordsProps {
   variant?: keyof typeof variants;
   color?: ColorName;
   /** Makes it a heading of that level for screen readers. */
@@ -21,9 +25,9 @@ export function AppText({
 }: AppTextProps): ReactElement {
   const colors = useColors();
   return (
-    <Text
+    <Words
       {...(heading && { role: "heading", "aria-level": heading })}
-      style={[styles.text, variants[variant], { color: colors[color] }, style]}
+      style={[styles.text, variants[variant], inked(colors[color]), style]}
       {...rest}
     />
   );

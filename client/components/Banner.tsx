@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import type { ColorName } from "@/constants/colors";
 import { RADIUS } from "@/constants/layout";
@@ -7,7 +7,9 @@ import { useLargeText } from "@/hooks/useLargeText";
 import { useColors } from "@/hooks/useTheme";
 
 import { AppText } from "./AppText";
+import { Box } from "./elements";
 import { Icon, type IconName } from "./Icon";
+import { filled } from "./paint";
 import { Touchable } from "./Touchable";
 
 interface BannerProps {
@@ -36,11 +38,11 @@ export function Banner({
   const colors = useColors();
   const largeText = useLargeText();
   const look = TONES[tone];
-  const frame = { testID, style: [styles.banner, { backgroundColor: colors[look.fill] }] };
+  const frame = { testID, style: [styles.banner, filled(colors[look.fill])] };
   const body = (
     <>
       {!largeText && <Icon name={icon ?? look.icon} size={18} color={look.ink} />}
-      <View style={styles.texts}>
+      <Box style={styles.texts}>
         <AppText variant="label" color={look.ink}>
           {text}
         </AppText>
@@ -49,10 +51,10 @@ export function Banner({
             {detail}
           </AppText>
         )}
-      </View>
+      </Box>
     </>
   );
-  if (!onPress) return <View {...frame}>{body}</View>;
+  if (!onPress) return <Box {...frame}>{body}</Box>;
   return (
     <Touchable {...frame} onPress={onPress}>
       {body}

@@ -1,12 +1,14 @@
 import type { ReactElement } from "react";
-import { View, type ViewProps } from "react-native";
 
 import { RADIUS } from "@/constants/layout";
 import { makeStyles } from "@/hooks/useTheme";
 
-export function Card({ style, ...rest }: ViewProps): ReactElement {
+import { Box } from "./elements";
+import type { BoxProps } from "./elements.types";
+
+export function Card({ style, ...rest }: BoxProps): ReactElement {
   const styles = useStyles();
-  return <View style={[styles.card, style]} {...rest} />;
+  return <Box style={[styles.card, style]} {...rest} />;
 }
 
 const useStyles = makeStyles((colors) => ({

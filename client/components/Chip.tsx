@@ -1,10 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView } from "react-native";
 
 import { GUTTER, MIN_TARGET, RADIUS } from "@/constants/layout";
 import { makeStyles } from "@/hooks/useTheme";
 
 import { AppText } from "./AppText";
+import { Box } from "./elements";
 import { toggleProps } from "./toggleProps";
 import { Touchable, type TouchableProps } from "./Touchable";
 import { TypeDot } from "./TypeDot";
@@ -26,12 +27,12 @@ export function Chip({ label, selected, dotColor, ...rest }: ChipProps): ReactEl
       {...(selected !== undefined && toggleProps(selected))}
       {...rest}
     >
-      <View style={[styles.chip, selected && styles.selected]}>
+      <Box style={[styles.chip, selected && styles.selected]}>
         {dotColor && <TypeDot color={dotColor} ringed={selected} />}
         <AppText variant="tag" color={selected ? "onHero" : "text"}>
           {label}
         </AppText>
-      </View>
+      </Box>
     </Touchable>
   );
 }

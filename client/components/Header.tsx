@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useLargeText } from "@/hooks/useLargeText";
@@ -7,6 +7,7 @@ import { useText } from "@/hooks/useText";
 import { commonText } from "@/locales/common";
 
 import { AppText } from "./AppText";
+import { Box } from "./elements";
 import { IconButton } from "./IconButton";
 
 interface HeaderProps {
@@ -41,9 +42,9 @@ function Header({
   // At full size a large title would break inside its words.
   const largeText = useLargeText();
   return (
-    <View style={styles.header}>
+    <Box style={styles.header}>
       {leading}
-      <View style={styles.titles}>
+      <Box style={styles.titles}>
         <AppText variant={largeText ? "section" : variant} heading={1}>
           {title}
         </AppText>
@@ -52,9 +53,9 @@ function Header({
             {subtitle}
           </AppText>
         )}
-      </View>
+      </Box>
       {action}
-    </View>
+    </Box>
   );
 }
 

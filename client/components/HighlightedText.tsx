@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
-import { Text } from "react-native";
 
 import type { TextRange } from "@core/search/textRange";
 
 import { makeStyles } from "@/hooks/useTheme";
+
+import { Words } from "./elements";
 
 interface HighlightedTextProps {
   text: string;
@@ -16,9 +17,9 @@ export function HighlightedText({ text, ranges }: HighlightedTextProps): ReactEl
   const styles = useStyles();
   const pieces = ranges.flatMap(({ start, end }, index): ReactNode[] => [
     text.slice(ranges[index - 1]?.end ?? 0, start),
-    <Text key={start} style={styles.match}>
+    <Words key={start} style={styles.match}>
       {text.slice(start, end)}
-    </Text>,
+    </Words>,
   ]);
   return <>{[...pieces, text.slice(ranges.at(-1)?.end ?? 0)]}</>;
 }

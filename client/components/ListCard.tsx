@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
-import { View } from "react-native";
 
 import { RADIUS } from "@/constants/layout";
 import { makeStyles } from "@/hooks/useTheme";
 
 import { AppText } from "./AppText";
+import { Box } from "./elements";
 import { Icon, type IconName } from "./Icon";
 import { Touchable, type TouchableProps } from "./Touchable";
 
@@ -27,7 +27,7 @@ export function ListCard({
   const styles = useStyles();
   return (
     <Touchable style={styles.card} {...rest}>
-      <View style={styles.texts}>
+      <Box style={styles.texts}>
         <AppText variant="row">{title}</AppText>
         {!!detail && (
           <AppText variant="note" color="secondary">
@@ -35,7 +35,7 @@ export function ListCard({
           </AppText>
         )}
         {children}
-      </View>
+      </Box>
       <Icon name={icon} size={18} color="muted" />
     </Touchable>
   );

@@ -1,5 +1,4 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 import { formatDay } from "@core/calendar/format";
 import { wallClockAt } from "@core/clock";
@@ -11,6 +10,7 @@ import { useContentStore } from "@/store/contentStore";
 import { isOffline, useRefreshStore } from "@/store/refreshStore";
 
 import { AppText } from "./AppText";
+import { Box } from "./elements";
 import { Icon } from "./Icon";
 
 export function OfflineBar(): ReactElement | null {
@@ -23,12 +23,12 @@ export function OfflineBar(): ReactElement | null {
 
   const { day } = wallClockAt(Date.parse(content.generatedAt), content.city?.utcOffsetMinutes);
   return (
-    <View testID="offline-bar" role="status" style={styles.bar}>
+    <Box testID="offline-bar" role="status" style={styles.bar}>
       <Icon name="wifi-off" size={14} color="secondary" />
       <AppText variant="note" color="secondary">
         {text.offline(formatDay(day, language, "withYear"))}
       </AppText>
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement, type ReactNode } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
-import { parseRichText, type Span } from "@core/text/richText";
+import { parseRichText } from "@core/text/richText";
 
 import { useOpenLink } from "@/hooks/useOpenLink";
 
@@ -24,7 +24,7 @@ export function RichText({ text, renderText = (plain) => plain }: RichTextProps)
           <AppText selectable style={styles.text}>
             {block.spans.map((span, index) =>
               span.href ? (
-                <Link key={index} span={span} href={span.href} />
+                <Link key={index} text={span.text} href={span.href} />
               ) : (
                 <AppText key={index}>{renderText(span.text)}</AppText>
               ),
@@ -36,19 +36,11 @@ export function RichText({ text, renderText = (plain) => plain }: RichTextProps)
   );
 }
 
-function Link({ span, href }: { span: Span; href: string }): ReactElement {
+function Link({ text, href }: { text: string; href: string }): ReactElement {
   const openLink = useOpenLink();
-  // In a browser a real anchor can be reached by keyboard, and its address copied.
-  const action =
-    Platform.OS === "web"
-      ? {
-          href,
-          hrefAttrs: href.startsWith("http") ? { target: "_blank", rel: "noreferrer" } : undefined,
-        }
-      : { onPress: () => openLink(href) };
   return (
-    <AppText role="link" color="accent" style={styles.link} {...action}>
-      {span.text}
+    <AppText color="accent" style={styles.link} link={{ href, open: () => openLink(href) }}>
+      {text}
     </AppText>
   );
 }

@@ -1,9 +1,11 @@
 import type { ReactElement, ReactNode, Ref } from "react";
-import { RefreshControl, ScrollView, View } from "react-native";
+import { RefreshControl, ScrollView } from "react-native";
 
 import { COLUMN } from "@/constants/layout";
 import { usePullToRefresh } from "@/hooks/usePullToRefresh";
 import { makeStyles } from "@/hooks/useTheme";
+
+import { Box } from "./elements";
 
 interface ScreenProps {
   children: ReactNode;
@@ -13,9 +15,9 @@ interface ScreenProps {
 export function Screen({ children }: ScreenProps): ReactElement {
   const styles = useStyles();
   return (
-    <View role="main" style={styles.screen}>
+    <Box role="main" style={styles.screen}>
       {children}
-    </View>
+    </Box>
   );
 }
 
@@ -47,10 +49,10 @@ export function ScrollScreen({
   );
 }
 
-/** The part of a list screen that stays in place, such as its title and search field. */
+/** The part of a screen that stays in place, such as a list's title and search field. */
 export function Column({ children }: ScreenProps): ReactElement {
   const styles = useStyles();
-  return <View style={styles.column}>{children}</View>;
+  return <Box style={styles.column}>{children}</Box>;
 }
 
 const useStyles = makeStyles((colors) => ({

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { AppText } from "./AppText";
+import { Box } from "./elements";
 
 interface SectionProps {
   title: string;
@@ -11,12 +12,12 @@ interface SectionProps {
 /** A heading and what stands under it. With no children it is a list's header row. */
 export function Section({ title, children }: SectionProps): ReactElement {
   return (
-    <View style={styles.section}>
+    <Box style={styles.section}>
       <AppText variant="section" heading={2}>
         {title}
       </AppText>
       {children}
-    </View>
+    </Box>
   );
 }
 

@@ -1,11 +1,11 @@
 import type { ReactElement } from "react";
-import { View } from "react-native";
 
 import { RADIUS } from "@/constants/layout";
 import { useLargeText } from "@/hooks/useLargeText";
 import { makeStyles } from "@/hooks/useTheme";
 
 import { AppText } from "./AppText";
+import { Box } from "./elements";
 import { toggleProps } from "./toggleProps";
 import { Touchable } from "./Touchable";
 
@@ -25,7 +25,7 @@ export function SegmentedControl<Value>({
   const styles = useStyles();
   const largeText = useLargeText();
   return (
-    <View role="group" aria-label={label} style={[styles.track, largeText && styles.wrapped]}>
+    <Box role="group" aria-label={label} style={[styles.track, largeText && styles.wrapped]}>
       {segments.map((segment) => {
         const selected = segment.value === value;
         return (
@@ -42,7 +42,7 @@ export function SegmentedControl<Value>({
           </Touchable>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

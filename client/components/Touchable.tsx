@@ -1,30 +1,19 @@
 import type { ReactElement } from "react";
-import {
-  Pressable,
-  StyleSheet,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from "react-native";
+import { StyleSheet } from "react-native";
 
 import { MIN_TARGET } from "@/constants/layout";
 
-export interface TouchableProps extends Omit<PressableProps, "style"> {
-  style?: StyleProp<ViewStyle>;
-}
+import { PressArea } from "./elements";
+import type { PressAreaProps } from "./elements.types";
+
+export type TouchableProps = PressAreaProps;
 
 /** Anything that can be tapped: a button by default, tall enough for a thumb, dimmed when pressed. */
-export function Touchable({ style, disabled, ...rest }: TouchableProps): ReactElement {
+export function Touchable({ style, ...rest }: TouchableProps): ReactElement {
   return (
-    <Pressable
+    <PressArea
       role="button"
-      disabled={disabled}
-      style={({ pressed }) => [
-        styles.target,
-        style,
-        pressed && styles.pressed,
-        disabled && styles.disabled,
-      ]}
+      style={[styles.target, style, rest.disabled && styles.disabled]}
       {...rest}
     />
   );
@@ -32,6 +21,5 @@ export function Touchable({ style, disabled, ...rest }: TouchableProps): ReactEl
 
 const styles = StyleSheet.create({
   target: { minHeight: MIN_TARGET },
-  pressed: { opacity: 0.6 },
   disabled: { opacity: 0.4 },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import type { ShownWasteType } from "@core/content/areaContent";
 
@@ -7,12 +7,14 @@ import { tintOf } from "@/constants/colors";
 import { RADIUS } from "@/constants/layout";
 
 import { AppText } from "./AppText";
+import { Box } from "./elements";
+import { filled } from "./paint";
 import { TypeDot } from "./TypeDot";
 
 /** A waste type's name on its colour. */
 export function TypeChip({ type }: { type: ShownWasteType }): ReactElement {
   return (
-    <View style={[styles.chip, { backgroundColor: tintOf(type.colorHex) }]}>
+    <Box style={[styles.chip, filled(tintOf(type.colorHex))]}>
       <TypeDot color={type.colorHex} />
       <AppText variant="tag">
         {type.name}
@@ -22,7 +24,7 @@ export function TypeChip({ type }: { type: ShownWasteType }): ReactElement {
           </AppText>
         )}
       </AppText>
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,8 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
+
+import { Box } from "./elements";
+import { filled } from "./paint";
 
 interface TypeDotProps {
   color: string;
@@ -8,7 +11,7 @@ interface TypeDotProps {
 }
 
 export function TypeDot({ color, ringed }: TypeDotProps): ReactElement {
-  return <View style={[styles.dot, ringed && styles.ringed, { backgroundColor: color }]} />;
+  return <Box style={[styles.dot, ringed && styles.ringed, filled(color)]} />;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 
 import type { ShownWasteType } from "@core/content/areaContent";
 
@@ -8,6 +8,7 @@ import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useLargeText } from "@/hooks/useLargeText";
 
 import { AppText } from "./AppText";
+import { Box } from "./elements";
 import { Touchable } from "./Touchable";
 import { TypeTile } from "./TypeTile";
 
@@ -43,21 +44,21 @@ export function TypeRow({
       onPress={() => navigation.navigate("WasteType", { typeId: type.id })}
     >
       <TypeTile type={type} size={largeText ? SIZES.small.tile : look.tile} />
-      <View style={styles.texts}>
-        <View style={styles.names}>
+      <Box style={styles.texts}>
+        <Box style={styles.names}>
           <AppText variant={look.name}>{type.name}</AppText>
           {type.originalName && (
             <AppText variant="note" color="secondary">
               {type.originalName}
             </AppText>
           )}
-        </View>
+        </Box>
         {!!detail && (
           <AppText variant={look.detail} color={detailColor}>
             {detail}
           </AppText>
         )}
-      </View>
+      </Box>
     </Touchable>
   );
 }

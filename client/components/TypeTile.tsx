@@ -1,11 +1,13 @@
-import Ionicons from "@expo/vector-icons/Ionicons";
 import type { ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import type { WasteType } from "@core/content/types";
 
 import { inkOn } from "@/constants/colors";
 import { TYPE_ICONS } from "@/constants/typeIcons";
+
+import { Box } from "./elements";
+import { Picture } from "./Icon";
 
 interface TypeTileProps {
   type: WasteType;
@@ -21,13 +23,13 @@ export function TypeTile({ type, size = 40 }: TypeTileProps): ReactElement {
     backgroundColor: type.colorHex,
   };
   return (
-    <View aria-hidden style={[styles.tile, box]}>
-      <Ionicons
+    <Box aria-hidden style={[styles.tile, box]}>
+      <Picture
         name={TYPE_ICONS[type.iconKey]}
         size={Math.round(size * 0.56)}
         color={inkOn(type.colorHex)}
       />
-    </View>
+    </Box>
   );
 }
 

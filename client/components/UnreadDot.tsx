@@ -1,12 +1,14 @@
 import type { ReactElement } from "react";
-import { View, type ViewProps } from "react-native";
 
 import { makeStyles } from "@/hooks/useTheme";
 
+import { Box } from "./elements";
+import type { BoxProps } from "./elements.types";
+
 /** The control that holds it says "unread" in its label. */
-export function UnreadDot({ style }: Pick<ViewProps, "style">): ReactElement {
+export function UnreadDot({ style }: Pick<BoxProps, "style">): ReactElement {
   const styles = useStyles();
-  return <View testID="unread-dot" style={[styles.dot, style]} />;
+  return <Box testID="unread-dot" style={[styles.dot, style]} />;
 }
 
 const useStyles = makeStyles((colors) => ({

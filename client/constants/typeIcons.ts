@@ -1,8 +1,8 @@
-import type Ionicons from "@expo/vector-icons/Ionicons";
-
 import type { IconKey } from "@core/content/types";
 
-export const TYPE_ICONS: Record<IconKey, keyof typeof Ionicons.glyphMap> = {
+import type { PictureName } from "@/components/Icon";
+
+export const TYPE_ICONS: Record<IconKey, PictureName> = {
   burnable: "flame",
   nonBurnable: "trash",
   can: "server",

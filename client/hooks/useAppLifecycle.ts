@@ -1,4 +1,4 @@
-import { useEffect } from "react";
+import { useDeferredValue, useEffect } from "react";
 
 import { deviceService } from "@/services/deviceService";
 import { useContentStore } from "@/store/contentStore";
@@ -8,10 +8,14 @@ import { useRecordsStatus } from "@/store/recordsStore";
 import { afterPaint } from "./afterPaint";
 import { useLanguage } from "./useText";
 
-/** Starts all that can wait for the first screen, once that is drawn. */
-export function useAppLifecycle(onDrawn: () => void): void {
+/**
+ * Starts all that can wait for the first screen, once that is drawn. Returns true up to and
+ * including the first render that has the stored content.
+ */
+export function useAppLifecycle(onDrawn: () => void): boolean {
   const language = useLanguage();
   const loaded = useContentStore((state) => state.loaded);
+  const launching = !useDeferredValue(loaded);
   const unreadable = useRecordsStatus((status) => status.phase === "unreadable");
 
   useEffect(() => deviceService.declareLanguage(language), [language]);
@@ -21,7 +25,7 @@ export function useAppLifecycle(onDrawn: () => void): void {
   }, [loaded, unreadable]);
 
   useEffect(() => {
-    if (!loaded) return;
+    if (launching) return;
     let stop: (() => void) | undefined;
     const cancel = afterPaint(() => {
       stop = keepCurrent();
@@ -31,5 +35,7 @@ export function useAppLifecycle(onDrawn: () => void): void {
       cancel();
       stop?.();
     };
-  }, [loaded, onDrawn]);
+  }, [launching, onDrawn]);
+
+  return launching;
 }

@@ -1,4 +1,4 @@
-import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
+import { createBottomTabNavigator, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import {
   DarkTheme,
   DefaultTheme,
@@ -7,7 +7,13 @@ import {
   type NavigationContainerRef,
   type ParamListBase,
 } from "@react-navigation/native";
-import { useContext, type ComponentProps, type ReactElement, type Ref } from "react";
+import {
+  useContext,
+  useLayoutEffect,
+  type ComponentProps,
+  type ReactElement,
+  type Ref,
+} from "react";
 import { Platform, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
@@ -19,7 +25,7 @@ import { commonText } from "@/locales/common";
 
 import { SETUP_LINKING, TABS_LINKING } from "./linking";
 import { navigationRef } from "./navigationRef";
-import { TAB_NAMES, type TabParams } from "./routes";
+import { TAB_NAMES, type TabName, type TabParams } from "./routes";
 import { SetupStack, TabStack } from "./Stacks";
 import { TabBar } from "./TabBar";
 
@@ -30,8 +36,14 @@ const THEMES = {
   dark: { ...DarkTheme, colors: { ...DarkTheme.colors, background: COLORS.dark.page } },
 };
 
-/** With `atHome`, the link that opened the app is not followed: it may be what broke it. */
-export function TabsNavigator({ atHome }: { atHome: boolean }): ReactElement {
+interface TabsNavigatorProps {
+  /** The link that opened the app is not followed: it may be what broke it. */
+  atHome: boolean;
+  /** Called before the first tab is painted, so that what stood in for it can go in that frame. */
+  onMounted: () => void;
+}
+
+export function TabsNavigator({ atHome, onMounted }: TabsNavigatorProps): ReactElement {
   return (
     <Container
       ref={navigationRef as Ref<NavigationContainerRef<ParamListBase>>}
@@ -41,7 +53,7 @@ export function TabsNavigator({ atHome }: { atHome: boolean }): ReactElement {
       <Tabs.Navigator
         screenOptions={{ headerShown: false }}
         screenLayout={({ children }) => <InertUnlessFocused>{children}</InertUnlessFocused>}
-        tabBar={(props) => <TabBar {...props} />}
+        tabBar={(props) => <ConnectedTabBar {...props} onMounted={onMounted} />}
       >
         {TAB_NAMES.map((name) => (
           <Tabs.Screen key={name} name={name} component={TabStack} />
@@ -49,6 +61,23 @@ export function TabsNavigator({ atHome }: { atHome: boolean }): ReactElement {
       </Tabs.Navigator>
     </Container>
   );
+}
+
+function ConnectedTabBar({
+  state,
+  navigation,
+  onMounted,
+}: BottomTabBarProps & Pick<TabsNavigatorProps, "onMounted">): ReactElement {
+  useLayoutEffect(onMounted, [onMounted]);
+
+  function open(tab: TabName): void {
+    const target = state.routes[TAB_NAMES.indexOf(tab)]?.key;
+    // The tab's stack listens for this, and returns to its first screen on a second tap.
+    const event = navigation.emit({ type: "tabPress", target, canPreventDefault: true });
+    if (!event.defaultPrevented) navigation.navigate(tab);
+  }
+
+  return <TabBar current={TAB_NAMES[state.index]!} onOpen={open} />;
 }
 
 export function SetupNavigator(): ReactElement {

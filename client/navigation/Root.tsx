@@ -14,12 +14,13 @@ import { useRefreshStore } from "@/store/refreshStore";
 import { useSetupStore } from "@/store/setupStore";
 
 import { later } from "./later";
-import { SetupNavigator, TabsNavigator } from "./Navigators";
+import { SetupNavigator } from "./Navigators";
+import { Tabs, type TabsProps } from "./Tabs";
 
 const NotificationQuestion = later("NotificationQuestion");
 
 /** Chooses between first-run setup and the tabs, and hands both the content. */
-export function Root({ atHome }: { atHome: boolean }): ReactElement {
+export function Root(props: TabsProps): ReactElement {
   const language = useLanguage();
   const stored = useContentStore((state) => state.content);
   const content = useMemo(
@@ -28,12 +29,12 @@ export function Root({ atHome }: { atHome: boolean }): ReactElement {
   );
   return (
     <ContentContext value={content}>
-      <Stage atHome={atHome} />
+      <Stage {...props} />
     </ContentContext>
   );
 }
 
-function Stage({ atHome }: { atHome: boolean }): ReactElement | null {
+function Stage(props: TabsProps): ReactElement | null {
   const unreadable = useRecordsStatus((status) => status.phase === "unreadable");
   const savedAreaId = useRecordsStore((records) => records.settings?.areaId ?? null);
   const { loaded, content, areaId } = useContentStore();
@@ -44,7 +45,7 @@ function Stage({ atHome }: { atHome: boolean }): ReactElement | null {
   if (!loaded) return null;
   if (awaitingDownload) return <NoContent />;
   if (asking) return <NotificationQuestion />;
-  if (!content || (content.area && savedAreaId !== null)) return <TabsNavigator atHome={atHome} />;
+  if (!content || (content.area && savedAreaId !== null)) return <Tabs {...props} />;
   // An area has just been chosen, and its days are being read.
   if (savedAreaId !== null && savedAreaId !== areaId) return <LoadingState />;
   return <SetupNavigator />;

@@ -1,9 +1,11 @@
-import Ionicons from "@expo/vector-icons/Ionicons";
-import type { BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
-import { Platform, Text, View } from "react-native";
+import { Platform } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { Box, Words } from "@/components/elements";
+import { Picture, type PictureName } from "@/components/Icon";
 import { OfflineBar } from "@/components/OfflineBar";
+import { inked } from "@/components/paint";
 import { Touchable } from "@/components/Touchable";
 import { UnreadDot } from "@/components/UnreadDot";
 import { COLUMN, RADIUS } from "@/constants/layout";
@@ -12,9 +14,9 @@ import { makeStyles, useColors } from "@/hooks/useTheme";
 import { useUnreadCount } from "@/hooks/useUnreadCount";
 import { commonText } from "@/locales/common";
 
-import { TAB_SLUGS, type TabName } from "./routes";
+import { TAB_NAMES, TAB_SLUGS, type TabName } from "./routes";
 
-const TAB_ICONS: Record<TabName, keyof typeof Ionicons.glyphMap> = {
+const TAB_ICONS: Record<TabName, PictureName> = {
   HomeTab: "calendar",
   DictionaryTab: "search",
   GuideTab: "book",
@@ -24,55 +26,54 @@ const TAB_ICONS: Record<TabName, keyof typeof Ionicons.glyphMap> = {
 /** As in the systems' own tab bars, labels grow only as far as four fit side by side. */
 const MAX_LABEL_SCALE = 1.2;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+interface TabBarProps {
+  current: TabName;
+  onOpen: (tab: TabName) => void;
+}
+
+export function TabBar({ current, onOpen }: TabBarProps): ReactElement {
   const styles = useStyles();
   const colors = useColors();
   const text = useText(commonText);
   const unread = useUnreadCount();
-
-  function open(route: (typeof state.routes)[number]): void {
-    // The tab's stack listens for this, and returns to its first screen on a second tap.
-    const event = navigation.emit({ type: "tabPress", target: route.key, canPreventDefault: true });
-    if (!event.defaultPrevented) navigation.navigate(route.name);
-  }
+  const insets = useSafeAreaInsets();
 
   return (
     <>
       <OfflineBar />
-      <View
+      <Box
         role="navigation"
         aria-label={text.menu}
         style={[styles.bar, { paddingBottom: insets.bottom }]}
       >
-        <View role="tablist" style={styles.tabs}>
-          {state.routes.map((route, index) => {
-            const tab = route.name as TabName;
-            const selected = index === state.index;
+        <Box role="tablist" style={styles.tabs}>
+          {TAB_NAMES.map((tab) => {
+            const selected = tab === current;
             const color = selected ? colors.accent : colors.muted;
             const hasNews = tab === "MoreTab" && unread > 0;
             return (
               <Touchable
-                key={route.key}
+                key={tab}
                 testID={`tab-${TAB_SLUGS[tab]}`}
                 // VoiceOver announces nothing for the role "tab".
                 role={Platform.OS === "ios" ? "button" : "tab"}
                 aria-selected={selected}
                 aria-label={hasNews ? `${text.tabs[tab]}, ${text.unread(unread)}` : text.tabs[tab]}
                 style={styles.tab}
-                onPress={() => open(route)}
+                onPress={() => onOpen(tab)}
               >
-                <View aria-hidden style={[styles.pill, selected && styles.selectedPill]}>
-                  <Ionicons name={TAB_ICONS[tab]} size={22} color={color} />
-                </View>
+                <Box style={[styles.pill, selected && styles.selectedPill]}>
+                  <Picture name={TAB_ICONS[tab]} size={22} color={color} />
+                </Box>
                 {hasNews && <UnreadDot style={styles.dot} />}
-                <Text maxFontSizeMultiplier={MAX_LABEL_SCALE} style={[styles.label, { color }]}>
+                <Words maxFontSizeMultiplier={MAX_LABEL_SCALE} style={[styles.label, inked(color)]}>
                   {text.tabs[tab]}
-                </Text>
+                </Words>
               </Touchable>
             );
           })}
-        </View>
-      </View>
+        </Box>
+      </Box>
     </>
   );
 }
@@ -80,7 +81,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 const useStyles = makeStyles((colors) => ({
   bar: { borderTopWidth: 1, borderTopColor: colors.border, backgroundColor: colors.card },
   tabs: { ...COLUMN, flexDirection: "row", paddingHorizontal: 0 },
-  tab: { flex: 1, alignItems: "center", gap: 2, paddingVertical: 6 },
+  tab: { position: "relative", flex: 1, alignItems: "center", gap: 2, paddingVertical: 6 },
   pill: {
     width: 56,
     height: 30,

@@ -14,9 +14,48 @@
       body {
         overflow: hidden;
         background: #f8fafc;
+        font-family:
+          -apple-system, BlinkMacSystemFont, "Segoe UI", Roboto, Helvetica, Arial, sans-serif;
       }
       #root {
         display: flex;
+      }
+      /* For components/elements.web.tsx. :where() lets any of the app's own styles win. */
+      :where(.box) {
+        display: flex;
+        flex: none;
+        flex-direction: column;
+        align-content: flex-start;
+        align-items: stretch;
+        box-sizing: border-box;
+        min-width: 0;
+        min-height: 0;
+        margin: 0;
+        padding: 0;
+        border: 0 solid;
+        background: none;
+        font: inherit;
+        text-align: start;
+      }
+      :where(button.box:enabled) {
+        cursor: pointer;
+        touch-action: manipulation;
+      }
+      :where(button.box:enabled:active) {
+        opacity: 0.6;
+      }
+      :where(.words) {
+        box-sizing: border-box;
+        white-space: pre-wrap;
+        overflow-wrap: break-word;
+      }
+      :where(.words.selectable) {
+        user-select: text;
+      }
+      :where(.words.clamped) {
+        display: -webkit-box;
+        -webkit-box-orient: vertical;
+        overflow: hidden;
       }
       @media (prefers-color-scheme: dark) {
         body {

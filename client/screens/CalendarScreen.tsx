@@ -3,22 +3,17 @@ import type { ScrollView } from "react-native";
 
 import { addDays, isDay, monthOf, type Day } from "@core/dates";
 
-import { CalendarBanners } from "@/components/calendar/CalendarBanners";
-import { CalendarHeader } from "@/components/calendar/CalendarHeader";
+import { CalendarTop } from "@/components/calendar/CalendarTop";
 import { PeriodView } from "@/components/calendar/PeriodView";
 import { TodayView } from "@/components/calendar/TodayView";
 import { ScrollScreen } from "@/components/Screen";
-import { SegmentedControl } from "@/components/SegmentedControl";
 import { afterPaint } from "@/hooks/afterPaint";
 import { useCalendarPlace } from "@/hooks/useCalendarPlace";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
-import { useText } from "@/hooks/useText";
 import { useToday } from "@/hooks/useWallClock";
-import { calendarText } from "@/locales/calendar";
 import { CALENDAR_VIEWS, type CalendarView, type ScreenProps } from "@/navigation/routes";
 
 export function CalendarScreen(props: ScreenProps<"Calendar">): ReactElement {
-  const text = useText(calendarText);
   const today = useToday();
   const animated = !useReducedMotion();
   const scroller = useRef<ScrollView>(null);
@@ -48,18 +43,7 @@ export function CalendarScreen(props: ScreenProps<"Calendar">): ReactElement {
 
   return (
     <ScrollScreen ref={scroller} refreshable>
-      <CalendarHeader month={monthOf(view === "today" ? today : date)} />
-      <SegmentedControl
-        label={text.viewsLabel}
-        segments={CALENDAR_VIEWS.map((value) => ({
-          value,
-          label: text.views[value],
-          testID: `view-${value}`,
-        }))}
-        value={view}
-        onChange={showView}
-      />
-      <CalendarBanners />
+      <CalendarTop view={view} month={monthOf(view === "today" ? today : date)} onView={showView} />
       {view === "today" ? (
         <TodayView />
       ) : (

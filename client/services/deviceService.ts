@@ -1,4 +1,4 @@
-import { createURL, openURL } from "expo-linking";
+import { createURL, getLinkingURL, openURL } from "expo-linking";
 import { getCalendars, getLocales } from "expo-localization";
 import * as SplashScreen from "expo-splash-screen";
 import { PixelRatio } from "react-native";
@@ -25,6 +25,7 @@ export const deviceService: DeviceService = {
   },
   textScale: () => PixelRatio.getFontScale(),
   hideSplash: () => SplashScreen.hide(),
+  wasOpenedByLink: () => getLinkingURL() !== null,
   linkPrefixes: () => [createURL("/")],
   async open(url) {
     await openURL(url);

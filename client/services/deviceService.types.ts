@@ -10,6 +10,8 @@ export interface DeviceService {
   /** The resident's text size, where 1 is the default. */
   textScale(): number;
   hideSplash(): void;
+  /** Whether the app was started by a link to one of its screens. */
+  wasOpenedByLink(): boolean;
   /** What stands before the path in a link to this app. */
   linkPrefixes(): string[];
   /** Opens a web page, a phone number or another app. Rejects when nothing can. */

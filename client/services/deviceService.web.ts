@@ -11,6 +11,7 @@ export const deviceService: DeviceService = {
   textScale: () =>
     parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_FONT_PX,
   hideSplash: () => {},
+  wasOpenedByLink: () => location.pathname + location.search !== "/",
   linkPrefixes: () => [],
   async open(url) {
     // A new tab for `tel:` or `webcal:` would stay behind, empty.

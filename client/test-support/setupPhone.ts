@@ -26,6 +26,7 @@ jest.mock("expo-localization", () => ({
 }));
 jest.mock("expo-linking", () => ({
   createURL: () => "gomi-calendar://",
+  getLinkingURL: () => mockPhone.initialUrl,
   openURL: async (url) => mockPhone.openedUrls.push(url),
   openSettings: async () => mockPhone.openedUrls.push("app-settings:"),
 }));

@@ -85,14 +85,14 @@ function findCutOffText() {
   const scrollsSideways = (element) =>
     element &&
     (getComputedStyle(element).overflowX === "auto" || scrollsSideways(element.parentElement));
-  return [...document.querySelectorAll("[dir=auto]")]
+  return [...document.querySelectorAll(".words")]
     .filter(
       (text) =>
         text.checkVisibility() && !text.closest("[aria-hidden=true]") && !scrollsSideways(text),
     )
     .filter((text) => {
       const { left, right } = text.getBoundingClientRect();
-      const isOneLineNote = getComputedStyle(text).textOverflow === "ellipsis";
+      const isOneLineNote = text.matches(".clamped");
       return (
         left < -1 ||
         right > innerWidth + 1 ||

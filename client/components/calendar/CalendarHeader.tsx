@@ -1,6 +1,4 @@
-import Ionicons from "@expo/vector-icons/Ionicons";
 import { memo, type ReactElement } from "react";
-import { View } from "react-native";
 
 import type { Month } from "@core/dates";
 
@@ -13,6 +11,8 @@ import { makeStyles, useColors } from "@/hooks/useTheme";
 import { commonText } from "@/locales/common";
 
 import { AppText } from "../AppText";
+import { Box } from "../elements";
+import { Picture } from "../Icon";
 import { IconButton } from "../IconButton";
 
 /** The resident's area, and the way to print or subscribe to its calendar. */
@@ -28,26 +28,26 @@ export const CalendarHeader = memo(function CalendarHeader({
   const largeText = useLargeText();
   const { city, area } = useContent();
   return (
-    <View style={styles.header}>
+    <Box style={styles.header}>
       {!largeText && (
-        <View aria-hidden style={styles.logo}>
-          <Ionicons name="calendar" size={24} color={colors.onHero} />
-        </View>
+        <Box style={styles.logo}>
+          <Picture name="calendar" size={24} color={colors.onHero} />
+        </Box>
       )}
-      <View style={styles.names}>
+      <Box style={styles.names}>
         <AppText variant="note" color="secondary">
           {[...new Set([!largeText && city?.name, area?.districtName])].filter(Boolean).join(" ")}
         </AppText>
         <AppText variant={largeText ? "section" : "title"} heading={1}>
           {area?.name}
         </AppText>
-      </View>
+      </Box>
       <IconButton
         icon="share"
         label={screens.Export}
         onPress={() => navigation.navigate("Export", { month })}
       />
-    </View>
+    </Box>
   );
 });
 

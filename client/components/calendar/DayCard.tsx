@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from "react";
-import { View } from "react-native";
 
 import { calendarDay } from "@core/calendar/calendarDay";
 import { formatDay } from "@core/calendar/format";
@@ -13,6 +12,7 @@ import { describeDay } from "@/locales/calendar";
 
 import { AppText } from "../AppText";
 import { Card } from "../Card";
+import { Box } from "../elements";
 import { dayColor } from "./dayColor";
 import { DayChanges, DayTypes } from "./DayContents";
 
@@ -39,8 +39,8 @@ export const DayCard = memo(function DayCard({
 
   return (
     <Card testID={testID} style={[styles.card, hero && styles.hero]}>
-      <View accessible role="heading" aria-level={2} aria-label={describeDay(day, language, name)}>
-        <View style={styles.titles}>
+      <Box accessible role="heading" aria-level={2} aria-label={describeDay(day, language, name)}>
+        <Box style={styles.titles}>
           <AppText
             variant={hero ? "tabTitle" : "section"}
             color={name && !hero ? "text" : dateColor}
@@ -52,13 +52,13 @@ export const DayCard = memo(function DayCard({
               {dateText}
             </AppText>
           )}
-        </View>
+        </Box>
         {day.notes.length > 0 && (
           <AppText variant="label" color={hero ? "onHero" : "secondary"}>
             {day.notes.join(" · ")}
           </AppText>
         )}
-      </View>
+      </Box>
       <DayTypes day={day} large={hero} rowStyle={hero && styles.heroRow} />
       <DayChanges day={day} />
     </Card>

@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
+import { StyleSheet, type StyleProp, type ViewStyle } from "react-native";
 
 import type { CalendarDay } from "@core/calendar/calendarDay";
 import { deadlineOf, firstCollectionFrom, isPastDeadline } from "@core/calendar/collections";
@@ -14,6 +14,7 @@ import { collectionText } from "@/locales/collection";
 
 import { AppText } from "../AppText";
 import { Banner } from "../Banner";
+import { Box } from "../elements";
 import { TypeRow } from "../TypeRow";
 
 interface DayTypesProps {
@@ -33,19 +34,19 @@ export function DayTypes({ day, large, rowStyle }: DayTypesProps): ReactElement 
   if (day.types.length === 0) {
     const next = day.date >= now.day && firstCollectionFrom(content, day.date);
     return (
-      <View style={rowStyle}>
+      <Box style={rowStyle}>
         <AppText variant={large ? "section" : "row"}>{emptyDayText(day, language)}</AppText>
         {next && (
           <AppText variant="note" color="secondary">
             {words.nextCollectionIs(formatDay(next, language))}
           </AppText>
         )}
-      </View>
+      </Box>
     );
   }
 
   return (
-    <View style={styles.rows}>
+    <Box style={styles.rows}>
       {day.types.map((type) => {
         const deadline = deadlineOf(content, type);
         const passed = day.date === now.day && isPastDeadline(content, type, now.time);
@@ -64,7 +65,7 @@ export function DayTypes({ day, large, rowStyle }: DayTypesProps): ReactElement 
           />
         );
       })}
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from "react";
-import { View } from "react-native";
 
 import { calendarDay } from "@core/calendar/calendarDay";
 import { formatDay } from "@core/calendar/format";
@@ -14,6 +13,7 @@ import { calendarText, datedName, describeDay, emptyDayText } from "@/locales/ca
 
 import { AppText } from "../AppText";
 import { Card } from "../Card";
+import { Box } from "../elements";
 import { Touchable } from "../Touchable";
 import { TypeChip } from "../TypeChip";
 import { dayColor } from "./dayColor";
@@ -24,7 +24,7 @@ export function DayList({ dates, opened }: { dates: Day[]; opened?: Day }): Reac
   const styles = useStyles();
   const [openDate, setOpenDate] = useState<Day | null>(opened ?? null);
   return (
-    <View style={styles.list}>
+    <Box style={styles.list}>
       {dates.map((date, position) => (
         // Keyed by position, so that another week reuses the rows.
         <DayRow
@@ -34,7 +34,7 @@ export function DayList({ dates, opened }: { dates: Day[]; opened?: Day }): Reac
           onPress={() => setOpenDate(date === openDate ? null : date)}
         />
       ))}
-    </View>
+    </Box>
   );
 }
 
@@ -64,7 +64,7 @@ function DayRow({
         style={!stacked && styles.row}
         onPress={onPress}
       >
-        <View style={stacked ? styles.stackedDate : styles.date}>
+        <Box style={stacked ? styles.stackedDate : styles.date}>
           {isToday && (
             <AppText variant="tiny" color="accent">
               {text.today}
@@ -76,8 +76,8 @@ function DayRow({
           <AppText variant="section" color={color}>
             {dayParts(date).date}
           </AppText>
-        </View>
-        <View style={[styles.summary, !stacked && styles.besideDate]}>
+        </Box>
+        <Box style={[styles.summary, !stacked && styles.besideDate]}>
           {day.types.map((type) => (
             <TypeChip key={type.id} type={{ ...type, name: datedName(type, language) }} />
           ))}
@@ -95,7 +95,7 @@ function DayRow({
               {day.notes.join(" · ")}
             </AppText>
           )}
-        </View>
+        </Box>
       </Touchable>
       {open && <DayTypes day={day} />}
       <DayChanges day={day} />

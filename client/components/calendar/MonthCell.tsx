@@ -1,5 +1,4 @@
 import { memo, type ReactElement } from "react";
-import { Text, View } from "react-native";
 
 import { calendarDay } from "@core/calendar/calendarDay";
 import type { AreaContent } from "@core/content/areaContent";
@@ -10,6 +9,8 @@ import { RADIUS, textSize } from "@/constants/layout";
 import { makeStyles, useColors } from "@/hooks/useTheme";
 import { calendarText, describeDay } from "@/locales/calendar";
 
+import { Box, Words } from "../elements";
+import { inked } from "../paint";
 import { toggleProps } from "../toggleProps";
 import { Touchable } from "../Touchable";
 import { TypeDot } from "../TypeDot";
@@ -55,24 +56,25 @@ export const MonthCell = memo(function MonthCell(props: MonthCellProps): ReactEl
         !day.published && styles.unpublished,
         pickedTypeId !== null && types.length > 0 && styles.picked,
         selected && styles.selected,
+        isMarked && styles.marked,
       ]}
       onPress={() => onSelect(date)}
     >
-      <Text
+      <Words
         style={[
           styles.number,
           isToday && styles.today,
           !day.published && styles.faint,
-          { color: colors[numberColor] },
+          inked(colors[numberColor]),
         ]}
       >
         {dayParts(date).date}
-      </Text>
+      </Words>
       <Marks
         colors={types.map((type) => type.colorHex).join()}
         label={isPaused ? text.cellPaused : lines.join("\n")}
       />
-      {isMarked && <Text style={styles.mark}>!</Text>}
+      {isMarked && <Words style={styles.mark}>!</Words>}
     </Touchable>
   );
 });
@@ -89,13 +91,13 @@ const Marks = memo(function Marks({
   return (
     <>
       {colors !== "" && (
-        <View style={styles.dots}>
+        <Box style={styles.dots}>
           {colors.split(",").map((color, at) => (
             <TypeDot key={at} color={color} />
           ))}
-        </View>
+        </Box>
       )}
-      {label !== "" && <Text style={styles.names}>{label}</Text>}
+      {label !== "" && <Words style={styles.names}>{label}</Words>}
     </>
   );
 });
@@ -110,6 +112,7 @@ const useStyles = makeStyles((colors) => ({
     borderRadius: RADIUS.button,
   },
   unpublished: { backgroundColor: colors.track },
+  marked: { position: "relative" },
   picked: { backgroundColor: colors.accentTint },
   selected: { boxShadow: `inset 0 0 0 2px ${colors.accent}` },
   number: { ...textSize(15, 26), minWidth: 26, fontWeight: "700", textAlign: "center" },

@@ -1,5 +1,5 @@
 import { memo, useMemo, useState, type ReactElement } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 
 import { isPublished } from "@core/calendar/calendarDay";
 import { datedTypes } from "@core/calendar/collections";
@@ -18,6 +18,7 @@ import { collectionText } from "@/locales/collection";
 import { AppText } from "../AppText";
 import { Card } from "../Card";
 import { Chip } from "../Chip";
+import { Box } from "../elements";
 import { TypeRow } from "../TypeRow";
 import { DayCard } from "./DayCard";
 import { dayColor } from "./dayColor";
@@ -42,15 +43,15 @@ export function MonthView({ selected, onSelect }: MonthViewProps): ReactElement 
   return (
     <>
       <Card style={styles.grid}>
-        <View aria-hidden style={styles.week}>
+        <Box aria-hidden style={styles.week}>
           {weekFrom(periodStart("week", today)).map((date) => (
             <AppText key={date} variant="tiny" color={dayColor(date)} style={styles.weekday}>
               {formatDay(date, language, "weekday")}
             </AppText>
           ))}
-        </View>
+        </Box>
         {weeks.map((week, row) => (
-          <View key={row} style={styles.week}>
+          <Box key={row} style={styles.week}>
             {week.map((date, column) =>
               date ? (
                 <MonthCell
@@ -65,10 +66,10 @@ export function MonthView({ selected, onSelect }: MonthViewProps): ReactElement 
                   onSelect={onSelect}
                 />
               ) : (
-                <View key={column} style={styles.blank} />
+                <Box key={column} style={styles.blank} />
               ),
             )}
-          </View>
+          </Box>
         ))}
       </Card>
       <Legend types={types} pickedId={pickedId} onPick={setPickedId} />
@@ -104,7 +105,7 @@ interface LegendProps {
 const Legend = memo(function Legend({ types, pickedId, onPick }: LegendProps): ReactElement {
   const text = useText(calendarText);
   return (
-    <View role="group" aria-label={text.legend} style={styles.legend}>
+    <Box role="group" aria-label={text.legend} style={styles.legend}>
       {types.map(({ id, name, shortName, originalName, colorHex }) => (
         <Chip
           key={id}
@@ -116,7 +117,7 @@ const Legend = memo(function Legend({ types, pickedId, onPick }: LegendProps): R
           onPress={() => onPick(id === pickedId ? null : id)}
         />
       ))}
-    </View>
+    </Box>
   );
 });
 

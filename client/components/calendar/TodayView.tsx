@@ -1,8 +1,8 @@
 import { memo, useDeferredValue, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
-import { calendarTypes, isTodayOver, nextCollection } from "@core/calendar/collections";
-import { addDays, daysBetween } from "@core/dates";
+import { calendarTypes, nextCollection } from "@core/calendar/collections";
+import { daysBetween } from "@core/dates";
 
 import { useContent } from "@/hooks/useContent";
 import { useNextCollectionText } from "@/hooks/useNextCollectionText";
@@ -14,25 +14,16 @@ import { Card } from "../Card";
 import { FadeIn } from "../FadeIn";
 import { Section } from "../Section";
 import { TypeRow } from "../TypeRow";
-import { DayCard } from "./DayCard";
+import { TodayAndTomorrow } from "./TodayAndTomorrow";
 
 const NO_DATE = Number.MAX_VALUE;
 
 export const TodayView = memo(function TodayView(): ReactElement {
-  const text = useText(calendarText);
-  const now = useWallClock();
-  const todayIsOver = isTodayOver(useContent(), now);
   // The two cards are what people came for, so the list below them waits a frame.
   const cardsAreDrawn = useDeferredValue(true, false);
   return (
     <>
-      <DayCard testID="today-card" name={text.today} date={now.day} hero={!todayIsOver} />
-      <DayCard
-        testID="tomorrow-card"
-        name={text.tomorrow}
-        date={addDays(now.day, 1)}
-        hero={todayIsOver}
-      />
+      <TodayAndTomorrow />
       {cardsAreDrawn && <NextCollections />}
     </>
   );
@@ -55,7 +46,6 @@ function NextCollections(): ReactElement | null {
 
   return (
     <FadeIn>
-      {" "}
       <Section title={text.upcoming}>
         <Card testID="next-collections" style={styles.upcoming}>
           {upcoming.map(({ type }) => (

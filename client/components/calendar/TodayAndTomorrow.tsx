@@ -1,0 +1,28 @@
+import { memo, type ReactElement } from "react";
+
+import { isTodayOver } from "@core/calendar/collections";
+import { addDays } from "@core/dates";
+
+import { useContent } from "@/hooks/useContent";
+import { useText } from "@/hooks/useText";
+import { useWallClock } from "@/hooks/useWallClock";
+import { calendarText } from "@/locales/calendar";
+
+import { DayCard } from "./DayCard";
+
+export const TodayAndTomorrow = memo(function TodayAndTomorrow(): ReactElement {
+  const text = useText(calendarText);
+  const now = useWallClock();
+  const todayIsOver = isTodayOver(useContent(), now);
+  return (
+    <>
+      <DayCard testID="today-card" name={text.today} date={now.day} hero={!todayIsOver} />
+      <DayCard
+        testID="tomorrow-card"
+        name={text.tomorrow}
+        date={addDays(now.day, 1)}
+        hero={todayIsOver}
+      />
+    </>
+  );
+});
