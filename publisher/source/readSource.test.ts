@@ -84,6 +84,27 @@ test.each([
   expect([days["2027-01-07"], days["2027-01-14"]]).toEqual([undefined, ["burn"]]);
 });
 
+test.each([
+  ["1", "yyyy/mm/dd"],
+  ["true", "yyyy/mm/dd"],
+  ["true", "[$-411]ge\\.m\\.d"],
+])("a workbook that counts from 1904 (%s, %s) gives the dates it shows", async (flag, format) => {
+  const parts = unzipSync(
+    await workbookOf([
+      ["date", "action"],
+      [{ value: 46_394 - 1462, type: Number, format }, "cancel"],
+    ]),
+  );
+  const settings = strFromU8(parts["xl/workbook.xml"])
+    .replace(/<workbookPr[^>]*>/, "")
+    .replace("<sheets", `<workbookPr date1904="${flag}"/><sheets`);
+  const { content } = await build({
+    "exceptions.xlsx": zipSync({ ...parts, "xl/workbook.xml": strToU8(settings) }),
+  });
+  const days = daysOf(content, "north");
+  expect([days["2027-01-07"], days["2027-01-14"]]).toEqual([undefined, ["burn"]]);
+});
+
 test.each([830, 8, 8.3])("%d typed into a time cell is no deadline", async (value) => {
   const rows = [
     ["name", "deadline"],

@@ -17,8 +17,10 @@ export async function readWorkbook(bytes: Buffer): Promise<Parsed<Grid[]>> {
     const sheets = await readExcelFile(bytes, { trim: false });
     return accept(
       sheets.map(({ sheet, data }, index) => {
-        const rows = data.map((cells) => cells.map(cellText));
         const survey = surveys.value[index]!;
+        const shifted = (value: unknown): unknown =>
+          value instanceof Date ? new Date(value.getTime() + survey.dateShift) : value;
+        const rows = data.map((cells) => cells.map((value) => cellText(shifted(value))));
         restoreCells(rows, survey);
         const struck = survey.struck.filter(({ row, column }) => rows[row]?.[column]);
         return { label: sheet, rows, struck };

@@ -15,6 +15,8 @@ export interface SheetSurvey {
   /** Dates of a Japanese era, and formulas that show an error or were saved without a result. */
   misread: { cell: Cell; value: string | Date }[];
   struck: Cell[];
+  /** What the reader's dates lack, in milliseconds. */
+  dateShift: number;
 }
 
 /** What the tabs of a workbook share. */
@@ -23,6 +25,7 @@ interface Shared {
   /** For each shared text, whether part of it is struck through. */
   struckTexts: boolean[];
   dayZero: number;
+  dateShift: number;
 }
 
 /** The days from which Excel counts dates, as epoch milliseconds. */
@@ -44,10 +47,13 @@ export function surveyWorkbook(bytes: Uint8Array): Parsed<SheetSurvey[]> {
 
   const xmlAt = (path: string): string => strFromU8(parts[path] ?? new Uint8Array());
   const [workbook, texts] = [xmlAt("xl/workbook.xml"), xmlAt("xl/sharedStrings.xml")];
+  const from1904 = attribute(workbook, "date1904");
   const shared: Shared = {
     styles: readCellStyles(xmlAt("xl/styles.xml")),
     struckTexts: hasStrike(texts) ? elements(texts, "si").map(hasStrike) : [],
-    dayZero: attribute(workbook, "date1904") === "1" ? DAY_ZERO.oldMac : DAY_ZERO.usual,
+    dayZero: ["1", "true"].includes(from1904) ? DAY_ZERO.oldMac : DAY_ZERO.usual,
+    // LibreOffice writes "true", and the reader knows only Excel's "1".
+    dateShift: from1904 === "true" ? DAY_ZERO.oldMac - DAY_ZERO.usual : 0,
   };
   const paths = new Map(
     tags(xmlAt("xl/_rels/workbook.xml.rels"), "Relationship")
@@ -65,7 +71,8 @@ export function surveyWorkbook(bytes: Uint8Array): Parsed<SheetSurvey[]> {
   return accept(surveys);
 }
 
-function surveySheet(xml: string, { styles, struckTexts, dayZero }: Shared): Parsed<SheetSurvey> {
+function surveySheet(xml: string, shared: Shared): Parsed<SheetSurvey> {
+  const { styles, struckTexts, dayZero, dateShift } = shared;
   const misread: SheetSurvey["misread"] = [];
   const struck: Cell[] = [];
   let [height, width] = [0, 0];
@@ -93,7 +100,7 @@ function surveySheet(xml: string, { styles, struckTexts, dayZero }: Shared): Par
     const [first = "", last = first] = attribute(tag, "ref").split(":");
     return { first: cellAt(first), last: cellAt(last) };
   });
-  return accept({ merges, misread, struck });
+  return accept({ merges, misread, struck, dateShift });
 }
 
 function cellAt(address: string): Cell {
