@@ -54,6 +54,18 @@ module.exports = defineConfig([
     // Jest's mock factories can only use require.
     rules: { "@typescript-eslint/no-require-imports": "off" },
   },
+  {
+    files: ["client/**/*.tsx"],
+    rules: {
+      "no-restricted-syntax": [
+        "error",
+        ...["JSXText[value=/\\S/]", "JSXExpressionContainer > Literal"].map((text) => ({
+          selector: `JSXElement[openingElement.name.name!=/Text$|^Words$/] > ${text}`,
+          message: "A phone refuses text outside a text element, though a browser draws it.",
+        })),
+      ],
+    },
+  },
   layer(["core/**"], [...REACT_AND_EXPO, "node:*", "@/*", "**/client/**", "**/publisher/**"]),
   layer(["publisher/**", "sample-city/**"], [...REACT_AND_EXPO, "@/*", "**/client/**"]),
   layer(["client/**"], ["node:*", "**/publisher/**"]),

@@ -6,7 +6,7 @@ import { commonText } from "@/locales/common";
 import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";
 import { TabHeader } from "./Header";
-import { ScrollScreen } from "./Screen";
+import { ScrollScreen } from "./ScrollScreen";
 
 interface ErrorScreenProps {
   cause: keyof (typeof commonText)["en"]["errors"];

@@ -5,7 +5,7 @@ import { commonText } from "@/locales/common";
 
 import { EmptyState } from "./EmptyState";
 import { DetailHeader } from "./Header";
-import { ScrollScreen } from "./Screen";
+import { ScrollScreen } from "./ScrollScreen";
 
 /** For a link to a type, an item or a notice that the package no longer has. */
 export function GoneScreen({ title }: { title: string }): ReactElement {

@@ -1,4 +1,5 @@
 import { createContext, memo, useContext, type ReactElement } from "react";
+import { StyleSheet } from "react-native";
 
 import type { ColorName } from "@/constants/colors";
 import { useColors } from "@/hooks/useTheme";
@@ -40,8 +41,12 @@ export const Picture = memo(function Picture(props: PictureProps) {
 /** Keeps an icon's place while its font loads. */
 function Slot({ size, draw }: { size: number; draw: () => ReactElement }): ReactElement {
   return (
-    <Box aria-hidden style={{ width: size, height: size }}>
+    <Box aria-hidden style={[styles.slot, { width: size, height: size }]}>
       {useContext(IconsContext) && draw()}
     </Box>
   );
 }
+
+const styles = StyleSheet.create({
+  slot: { alignItems: "center", justifyContent: "center" },
+});

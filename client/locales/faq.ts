@@ -4,8 +4,7 @@ const en = {
   search: "Search the FAQ",
   placeholder: "Ask in your own words",
   otherCategory: "Other",
-  answerCount: (count: number) =>
-    count === 1 ? "1 answer" : `${count.toLocaleString("en")} answers, best first`,
+  answerCount: (count: number) => (count === 1 ? "1 answer" : `${count} answers, best first`),
   inDictionary: "In the dictionary",
   linkedItems: "Related items",
   noAnswer: "No matching question",
@@ -21,7 +20,7 @@ const ja: typeof en = {
   search: "よくある質問を検索",
   placeholder: "質問をそのまま入力できます",
   otherCategory: "その他",
-  answerCount: (count) => `${count.toLocaleString("ja")}件の回答${count > 1 ? "（近い順）" : ""}`,
+  answerCount: (count) => `${count}件の回答${count > 1 ? "（近い順）" : ""}`,
   inDictionary: "分別辞典から",
   linkedItems: "関連する品目",
   noAnswer: "該当する質問がありません",

@@ -4,7 +4,7 @@ import { Platform, StyleSheet } from "react-native";
 
 import { TabHeader } from "@/components/Header";
 import { NoContent } from "@/components/NoContent";
-import { ScrollScreen } from "@/components/Screen";
+import { ScrollScreen } from "@/components/ScrollScreen";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
 import { useText } from "@/hooks/useText";
 import { commonText } from "@/locales/common";

@@ -123,6 +123,15 @@ test("a deep link opens the calendar on its day", async () => {
   expect(byId("selected-day")).toHaveTextContent(/Thu, Feb 4.*Burnable/);
 });
 
+test("at large text, a linked day stands above the month's list", async () => {
+  await setUpApp();
+  phone.initialUrl = "gomi-calendar://?date=2027-02-25";
+  phone.fontScale = 2;
+  await launchApp();
+  const [first] = screen.getAllByTestId(/^(selected-day|day-)/);
+  expect(first).toHaveTextContent(/Thu, Feb 25.*Burnable/);
+});
+
 test("a day that a link opened does not outlive that day", async () => {
   await setUpApp();
   phone.initialUrl = `gomi-calendar://?date=${TOMORROW}`;

@@ -6,7 +6,7 @@ import { addDays, isDay, monthOf, type Day } from "@core/dates";
 import { CalendarTop } from "@/components/calendar/CalendarTop";
 import { PeriodView } from "@/components/calendar/PeriodView";
 import { TodayView } from "@/components/calendar/TodayView";
-import { ScrollScreen } from "@/components/Screen";
+import { ScrollScreen } from "@/components/ScrollScreen";
 import { afterPaint } from "@/hooks/afterPaint";
 import { useCalendarPlace } from "@/hooks/useCalendarPlace";
 import { useReducedMotion } from "@/hooks/useReducedMotion";

@@ -7,7 +7,7 @@ import { firstDayOf, monthOf } from "@core/dates";
 import { AppText } from "@/components/AppText";
 import { DetailHeader } from "@/components/Header";
 import { Menu, MenuRow } from "@/components/Menu";
-import { ScrollScreen } from "@/components/Screen";
+import { ScrollScreen } from "@/components/ScrollScreen";
 import { Section } from "@/components/Section";
 import { SegmentedControl } from "@/components/SegmentedControl";
 import { useFeed, usePrinting } from "@/hooks/useCalendarExport";

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { EmptyState } from "@/components/EmptyState";
 import { TabHeader } from "@/components/Header";
 import { Menu, MenuRow } from "@/components/Menu";
-import { ScrollScreen } from "@/components/Screen";
+import { ScrollScreen } from "@/components/ScrollScreen";
 import { TypeTile } from "@/components/TypeTile";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useContent } from "@/hooks/useContent";

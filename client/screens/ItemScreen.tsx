@@ -13,7 +13,7 @@ import { GoneScreen } from "@/components/GoneScreen";
 import { DetailHeader } from "@/components/Header";
 import { NoContent } from "@/components/NoContent";
 import { Prose } from "@/components/Prose";
-import { ScrollScreen } from "@/components/Screen";
+import { ScrollScreen } from "@/components/ScrollScreen";
 import { Section } from "@/components/Section";
 import { useWasteTypes } from "@/hooks/useContent";
 import { usePart } from "@/hooks/usePart";

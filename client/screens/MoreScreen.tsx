@@ -4,7 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/AppText";
 import { TabHeader } from "@/components/Header";
 import { Menu, MenuRow } from "@/components/Menu";
-import { ScrollScreen } from "@/components/Screen";
+import { ScrollScreen } from "@/components/ScrollScreen";
 import { UnreadDot } from "@/components/UnreadDot";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useContent } from "@/hooks/useContent";

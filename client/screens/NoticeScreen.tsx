@@ -11,7 +11,7 @@ import { GoneScreen } from "@/components/GoneScreen";
 import { DetailHeader } from "@/components/Header";
 import { NoticeByline } from "@/components/notices/NoticeByline";
 import { RichText } from "@/components/RichText";
-import { ScrollScreen } from "@/components/Screen";
+import { ScrollScreen } from "@/components/ScrollScreen";
 import { Section } from "@/components/Section";
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useContent } from "@/hooks/useContent";

@@ -8,7 +8,7 @@ import { Banner } from "@/components/Banner";
 import { Button } from "@/components/Button";
 import { TabHeader } from "@/components/Header";
 import { Menu, MenuRow } from "@/components/Menu";
-import { ScrollScreen } from "@/components/Screen";
+import { ScrollScreen } from "@/components/ScrollScreen";
 import { useText } from "@/hooks/useText";
 import { makeStyles } from "@/hooks/useTheme";
 import { settingsText } from "@/locales/settings";

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 
 import { DetailHeader } from "@/components/Header";
 import { Menu, MenuRow } from "@/components/Menu";
-import { ScrollScreen } from "@/components/Screen";
+import { ScrollScreen } from "@/components/ScrollScreen";
 import { AlertsSection } from "@/components/settings/AlertsSection";
 import { AlertTypesSection } from "@/components/settings/AlertTypesSection";
 import { ContentSection } from "@/components/settings/ContentSection";

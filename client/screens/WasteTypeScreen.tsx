@@ -10,7 +10,7 @@ import { Card } from "@/components/Card";
 import { GoneScreen } from "@/components/GoneScreen";
 import { DetailHeader } from "@/components/Header";
 import { Prose } from "@/components/Prose";
-import { ScrollScreen } from "@/components/Screen";
+import { ScrollScreen } from "@/components/ScrollScreen";
 import { TypeTile } from "@/components/TypeTile";
 import { useContent } from "@/hooks/useContent";
 import { useNextCollectionText } from "@/hooks/useNextCollectionText";

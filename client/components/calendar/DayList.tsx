@@ -20,9 +20,9 @@ import { dayColor } from "./dayColor";
 import { DayChanges, DayTypes } from "./DayContents";
 
 /** A row for each day: the week, and the month when text is too large for a grid. */
-export function DayList({ dates, opened }: { dates: Day[]; opened?: Day }): ReactElement {
+export function DayList({ dates }: { dates: Day[] }): ReactElement {
   const styles = useStyles();
-  const [openDate, setOpenDate] = useState<Day | null>(opened ?? null);
+  const [openDate, setOpenDate] = useState<Day | null>(null);
   return (
     <Box style={styles.list}>
       {dates.map((date, position) => (

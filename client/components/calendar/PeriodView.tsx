@@ -14,7 +14,9 @@ import { calendarText } from "@/locales/calendar";
 
 import { AppText } from "../AppText";
 import { Chip } from "../Chip";
+import { Box } from "../elements";
 import { IconButton } from "../IconButton";
+import { DayCard } from "./DayCard";
 import { DayList } from "./DayList";
 import { MonthView } from "./MonthView";
 
@@ -66,7 +68,7 @@ export const PeriodView = memo(function PeriodView({
 
   return (
     <View testID="period" style={[styles.period, SWIPEABLE]} {...swipe}>
-      <View style={styles.bar}>
+      <Box style={styles.bar}>
         <IconButton
           testID="previous-period"
           icon="chevron-left"
@@ -74,7 +76,7 @@ export const PeriodView = memo(function PeriodView({
           disabled={!neighbours[-1]}
           onPress={() => move(-1)}
         />
-        <View style={styles.middle}>
+        <Box style={styles.middle}>
           <AppText variant="section" heading={2} aria-live="polite" style={styles.title}>
             {title}
           </AppText>
@@ -85,7 +87,7 @@ export const PeriodView = memo(function PeriodView({
               onPress={() => onDate(undefined)}
             />
           )}
-        </View>
+        </Box>
         <IconButton
           testID="next-period"
           icon="chevron-right"
@@ -93,15 +95,15 @@ export const PeriodView = memo(function PeriodView({
           disabled={!neighbours[1]}
           onPress={() => move(1)}
         />
-      </View>
-      {unit === "month" && !largeText ? (
-        <MonthView selected={date} onSelect={onSelect} />
-      ) : (
-        <DayList
-          key={unit}
-          opened={unit === "month" ? date : undefined}
-          dates={unit === "week" ? weekFrom(start) : eachDay(start, lastDayOf(monthOf(start)))}
-        />
+      </Box>
+      {unit === "week" && <DayList dates={weekFrom(start)} />}
+      {unit === "month" && !largeText && <MonthView selected={date} onSelect={onSelect} />}
+      {unit === "month" && largeText && (
+        <>
+          {/* The day that a link asked for could be many screens down the list. */}
+          {date !== start && <DayCard testID="selected-day" date={date} />}
+          <DayList dates={eachDay(start, lastDayOf(monthOf(start)))} />
+        </>
       )}
     </View>
   );
