@@ -87,3 +87,34 @@ test("acceptance 10: a schedule change shows on Home, is unread and moves the al
   await app.open("/settings");
   await expect(page.getByTestId("upcoming-alerts")).toContainText("Tomorrow: Plastic");
 });
+
+test("two tabs keep each other's settings and favourites", async ({ app, page, context }) => {
+  await app.setUp();
+  await app.open("/settings");
+  await expect(alerts(page).first()).toContainText("Tomorrow: Burnable");
+  const other = await context.newPage();
+  await other.goto(`${app.origin}/item/sofa`);
+  const star = other.getByRole("button", { name: "Favourite: ソファ" });
+  await star.click();
+
+  await page.getByLabel("Day-before alert time").fill("21:00");
+  await other.reload();
+  await expect(star).toHaveAttribute("aria-pressed", "true");
+
+  await other.goto(`${app.origin}/area/list?district=South`);
+  await other.getByTestId("area-south-1").click();
+  await expect(alerts(page).first()).toHaveText("Tomorrow: CansWed, Jan 6 21:00");
+});
+
+test("a double tap on an area returns to Settings", async ({ app, page }) => {
+  await app.setUp();
+  await app.open("/settings");
+  await page.getByRole("button", { name: "Change area" }).click();
+  await page.getByRole("button", { name: /South/ }).click();
+  await page.getByTestId("area-south-1").evaluate((area) => {
+    area.click();
+    area.click();
+  });
+  await expect(page.getByText("Your area is now Minato")).toBeVisible();
+  await expect(page.getByRole("button", { name: "Change area" })).toContainText("Minato");
+});

@@ -27,6 +27,8 @@ export const deviceService: DeviceService = {
   hideSplash: () => SplashScreen.hide(),
   wasOpenedByLink: () => getLinkingURL() !== null,
   linkPrefixes: () => [createURL("/")],
+  // A phone runs the app once.
+  onStoredElsewhere: () => () => {},
   async open(url) {
     await openURL(url);
   },

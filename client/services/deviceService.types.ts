@@ -14,6 +14,8 @@ export interface DeviceService {
   wasOpenedByLink(): boolean;
   /** What stands before the path in a link to this app. */
   linkPrefixes(): string[];
+  /** Reports that another window of the app may have changed a stored entry. Returns how to stop. */
+  onStoredElsewhere(key: string, listener: () => void): () => void;
   /** Opens a web page, a phone number or another app. Rejects when nothing can. */
   open(url: string): Promise<void>;
 }

@@ -13,6 +13,14 @@ export const deviceService: DeviceService = {
   hideSplash: () => {},
   wasOpenedByLink: () => location.pathname + location.search !== "/",
   linkPrefixes: () => [],
+  onStoredElsewhere(key, listener) {
+    const listening = new AbortController();
+    const { signal } = listening;
+    addEventListener("storage", (event) => event.key === key && listener(), { signal });
+    // A page that the browser had suspended may have missed that event.
+    document.addEventListener("visibilitychange", () => !document.hidden && listener(), { signal });
+    return () => listening.abort();
+  },
   async open(url) {
     // A new tab for `tel:` or `webcal:` would stay behind, empty.
     window.open(url, url.startsWith("http") ? "_blank" : "_self", "noopener");

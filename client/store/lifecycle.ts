@@ -4,7 +4,7 @@ import { networkService } from "@/services/networkService";
 
 import { loadContent } from "./contentStore";
 import { followDevice } from "./deviceStore";
-import { loadRecords, retryUnsavedRecords } from "./recordsStore";
+import { followOtherTabs, loadRecords, retryUnsavedRecords } from "./recordsStore";
 import { refreshAfresh, refreshContent, useRefreshStore } from "./refreshStore";
 
 /** Reads what the first screen needs. Resolves to whether the records could be read. */
@@ -22,7 +22,7 @@ export function onResume(listener: () => void): () => void {
   return () => subscription.remove();
 }
 
-/** Keeps the clock and the content current while the app runs. Returns how to stop. */
+/** Keeps the clock, the records and the content current while the app runs. Returns how to stop. */
 export function keepCurrent(): () => void {
   void refreshContent();
   let stopClock = followDevice();
@@ -38,9 +38,11 @@ export function keepCurrent(): () => void {
     useRefreshStore.setState({ connected });
     if (reconnected) void refreshAfresh();
   });
+  const stopOtherTabs = followOtherTabs(loadContent);
   return () => {
     stopClock();
     stopResumes();
     stopNetwork();
+    stopOtherTabs();
   };
 }

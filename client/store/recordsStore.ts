@@ -1,6 +1,7 @@
 import { create } from "zustand";
 import { persist, type PersistStorage, type StorageValue } from "zustand/middleware";
 
+import { deviceService } from "@/services/deviceService";
 import { recordsService } from "@/services/recordsService";
 
 import {
@@ -74,6 +75,15 @@ export function updateSettings(change: Partial<UserSettings>): void {
   updateRecords(({ settings }) => ({
     settings: settings && { ...settings, ...change, updatedAt: new Date().toISOString() },
   }));
+}
+
+/** Takes in what another browser tab saves, which the next write here would otherwise undo. */
+export function followOtherTabs(onChanged: () => void): () => void {
+  return deviceService.onStoredElsewhere(STORAGE_KEY, async () => {
+    if (useRecordsStatus.getState().unsaved) return;
+    await useRecordsStore.persist.rehydrate();
+    onChanged();
+  });
 }
 
 export function retryUnsavedRecords(): void {

@@ -40,10 +40,9 @@ export function AreaList({ areas, cityAreas }: AreaListProps): ReactElement {
     if (!current) return;
     showToast("success", text.changed(localize(area, language).name));
     const { routes } = navigation.getState();
-    navigation.pop(
-      routes.length -
-        routes.findIndex((route) => route.name === "Districts" || route.name === "Areas"),
-    );
+    const first = routes.findIndex(({ name }) => name === "Districts" || name === "Areas");
+    // A second tap, or Back, may have closed these screens meanwhile.
+    if (first >= 0) navigation.pop(routes.length - first);
   }
 
   function renderArea({ item: area }: { item: Area }): ReactElement {
