@@ -9,6 +9,7 @@ import {
 } from "../test-support/fakeNotifications";
 import { newProcess } from "../test-support/launchApp";
 import { never, phone, publish } from "../test-support/phone";
+import { uriOfPart } from "../test-support/startStores";
 
 const cansOn = (date) =>
   makePackage({
@@ -104,6 +105,18 @@ describe("the background task", () => {
     await setUpAlerts();
     phone.beforeRecordStep = () => Promise.reject(new Error("The device is locked"));
     expect(await runTask(at(TODAY, "15:00"))).toBe("failed");
+    expect(pendingAlerts()).toHaveLength(60);
+  });
+
+  test("that fails on a damaged file does not stop later reschedules", async () => {
+    await setUpAlerts();
+    const slice = JSON.parse(phone.files.get(uriOfPart("area")));
+    slice.data.wasteTypes = null;
+    phone.files.set(uriOfPart("area"), JSON.stringify(slice));
+    system().pending.clear();
+    expect(await runTask(at(TODAY, "15:00"))).toBe("failed");
+    await require("./contentStore").rebuildContent();
+    await require("./alertsStore").rescheduleAlerts();
     expect(pendingAlerts()).toHaveLength(60);
   });
 

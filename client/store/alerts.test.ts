@@ -66,6 +66,30 @@ test("a type that an update adds alerts, and a muted one stays muted", async () 
   ]);
 });
 
+test("a type that stops needing a booking alerts, unless the resident turned it off", async () => {
+  const withPickup = (version, pickup) =>
+    makePackage({
+      version,
+      wasteTypes: [makeType("bulky", "Bulky", { pickup }), makeType("metal", "Metal", { pickup })],
+      collectionDays: [row(TOMORROW, "bulky", "metal")],
+      items: [],
+    });
+  const { setTypeAlert } = await setUpAlerts(withPickup(1, "onRequest"));
+  expect(bodiesFor(TOMORROW)).toEqual([]);
+  setTypeAlert("metal", true);
+  setTypeAlert("metal", false);
+  publish(withPickup(2, "scheduled"));
+  await resumeAlerts();
+  expect(bodiesFor(TOMORROW)).toEqual(["Tomorrow: Bulky", "Today: Bulky"]);
+});
+
+test("a resume that changes nothing writes nothing", async () => {
+  await setUpAlerts();
+  phone.beforeRecordStep = jest.fn();
+  await resumeAlerts();
+  expect(phone.beforeRecordStep).not.toHaveBeenCalled();
+});
+
 test("a launch, a refresh and a settings change that overlap leave only the last plan", async () => {
   await setUpAlerts();
   publish(makePackage({ version: 2, collectionDays: [row(TOMORROW, "cans")] }));
@@ -130,6 +154,13 @@ test("a refused prompt counts as denied, though Android would allow another", as
   system().answer = "notAsked";
   await askPermission();
   expect(useAlertsStore.getState().permission).toBe("denied");
+});
+
+test("a prompt that failed to show is no refusal", async () => {
+  const { askPermission, useAlertsStore } = await setUpAlerts(makePackage(), "notAsked");
+  system().beforeCall = (name) => name === "ask" && Promise.reject(new Error("No activity"));
+  await askPermission();
+  expect(useAlertsStore.getState().permission).toBe("canAsk");
 });
 
 test("on Android, a muted channel counts as denied", async () => {

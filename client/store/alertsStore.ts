@@ -17,8 +17,6 @@ import { currentLanguage } from "./deviceStore";
 import { NO_RECORDS, type ScheduledAlert } from "./records";
 import { updateRecords, updateSettings, useRecordsStatus, useRecordsStore } from "./recordsStore";
 
-export type { PlannedAlert };
-
 interface AlertsState {
   permission: NotificationPermission | "unknown";
   /** The plan in fire order, whatever the permission. */
@@ -33,9 +31,12 @@ let waiting: Promise<void> | null = null;
 /** Brings the phone's alerts in line with the stores. Calls made while one runs share the next. */
 export function rescheduleAlerts(): Promise<void> {
   waiting ??= inTurn(async () => {
-    // Before the next call is let in, so that this write does not ask for another run.
-    rememberTypes();
-    waiting = null;
+    try {
+      // Before the next call is let in, so that this write does not ask for another run.
+      rememberTypes();
+    } finally {
+      waiting = null;
+    }
     await readPermission();
     await applyPlan();
   });
@@ -44,8 +45,11 @@ export function rescheduleAlerts(): Promise<void> {
 
 export async function askPermission(): Promise<void> {
   await prepareChannel();
-  await notificationService.ask().catch(() => {});
-  const answer = await notificationService.permission().catch(() => null);
+  // A prompt that failed to show has no answer, and so is no refusal.
+  const answer = await notificationService
+    .ask()
+    .then(() => notificationService.permission())
+    .catch(() => null);
   updateRecords(() => ({ promptRefused: answer === "canAsk" }));
   await rescheduleAlerts();
 }
@@ -91,9 +95,9 @@ async function readPermission(): Promise<void> {
 function rememberTypes(): void {
   const { settings } = useRecordsStore.getState();
   const { content } = useContentStore.getState();
-  if (settings && content?.wasteTypes.some(({ id }) => !settings.seenTypeIds.includes(id))) {
-    updateSettings(withTypesSeen(content, settings));
-  }
+  if (!settings || !content) return;
+  const choices = withTypesSeen(content, settings);
+  if (choices.seenTypeIds.length > settings.seenTypeIds.length) updateSettings(choices);
 }
 
 async function applyPlan(): Promise<void> {

@@ -25,13 +25,13 @@ function listOf<Entry>(schema: v.GenericSchema<unknown, Entry>) {
 const time = v.custom<string>(isTime);
 
 // Every field has a fallback, so a fault in one does not cost the others.
-const settingsSchema = v.object({
+const settingsFields = v.object({
   areaId: v.fallback(v.string(), ""),
   dayBeforeEnabled: v.fallback(v.boolean(), DEFAULT_ALERT_SETTINGS.dayBeforeEnabled),
   dayBeforeTime: v.fallback(time, DEFAULT_ALERT_SETTINGS.dayBeforeTime),
   sameDayEnabled: v.fallback(v.boolean(), DEFAULT_ALERT_SETTINGS.sameDayEnabled),
   sameDayTime: v.fallback(time, DEFAULT_ALERT_SETTINGS.sameDayTime),
-  alertTypeIds: v.fallback(v.array(v.string()), []),
+  alertTypeIds: v.fallback(v.nullable(v.array(v.string())), null),
   /** Tells a type that is new, and so takes its default, from one the resident turned off. */
   seenTypeIds: v.fallback(v.array(v.string()), []),
   urgentPushEnabled: v.fallback(v.boolean(), DEFAULT_ALERT_SETTINGS.urgentPushEnabled),
@@ -39,6 +39,16 @@ const settingsSchema = v.object({
   createdAt: v.fallback(v.string(), ""),
   updatedAt: v.fallback(v.string(), ""),
 });
+
+// With its list of enabled types lost, every type is new again. Otherwise all would be muted.
+const settingsSchema = v.pipe(
+  settingsFields,
+  v.transform(({ alertTypeIds, seenTypeIds, ...rest }) => ({
+    ...rest,
+    alertTypeIds: alertTypeIds ?? [],
+    seenTypeIds: alertTypeIds ? seenTypeIds : [],
+  })),
+);
 
 const favoriteSchema = v.object({ itemId: v.string(), addedAt: v.string() });
 const readNoticeSchema = v.object({ noticeId: v.string(), readAt: v.string() });

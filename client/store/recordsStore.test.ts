@@ -1,3 +1,5 @@
+import { enabledTypeIds } from "@core/alerts/alertTypes";
+
 import { newProcess } from "../test-support/launchApp";
 import { killProcess, phone } from "../test-support/phone";
 import {
@@ -99,6 +101,14 @@ test("a faulty field or list entry costs only itself", async () => {
     state.readNotices = "none";
   });
   expect((await startStores()).records()).toEqual(saved);
+});
+
+test.each([undefined, "burnable"])("enabled types that read as %j do not mute all", async (ids) => {
+  editEntries(({ state }) => {
+    Object.assign(state.settings, { alertTypeIds: ids, seenTypeIds: ["burnable", "cans"] });
+  });
+  app = await startStores();
+  expect(enabledTypeIds(app.content(), app.records().settings)).toContain("burnable");
 });
 
 test("records that another release wrote keep all that this one knows", async () => {

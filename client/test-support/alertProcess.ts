@@ -12,9 +12,7 @@ export const bodiesFor = (date) =>
 
 /** Launches all of the app but its screens, which is many times quicker. */
 export async function launchAlerts() {
-  const now = Date.now();
   newProcess();
-  jest.setSystemTime(now);
   const stores = {
     ...require("@/store/alertsStore"),
     ...require("@/store/recordsStore"),

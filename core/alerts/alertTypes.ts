@@ -19,14 +19,15 @@ export function enabledTypeIds({ wasteTypes }: Types, choices: TypeChoices): str
     .map(({ id }) => id);
 }
 
-/** Records the package's types as seen. A type that has left it keeps its choice for its return. */
+/**
+ * Records the types that start on. One that starts off stays new, so that it alerts if it stops
+ * needing a booking. A type that has left the package keeps its choice for its return.
+ */
 export function withTypesSeen(content: Types, choices: TypeChoices): TypeChoices {
+  const enabled = enabledTypeIds(content, choices);
   return {
-    alertTypeIds: union(choices.alertTypeIds, enabledTypeIds(content, choices)),
-    seenTypeIds: union(
-      choices.seenTypeIds,
-      content.wasteTypes.map(({ id }) => id),
-    ),
+    alertTypeIds: union(choices.alertTypeIds, enabled),
+    seenTypeIds: union(choices.seenTypeIds, enabled),
   };
 }
 

@@ -1,5 +1,6 @@
 import { TODAY, TOMORROW, makePackage, makeType } from "../../test-support/packages";
 import { areaContentOf, cityContentOf } from "../content/areaContent";
+import { finish } from "../work";
 import { enabledTypeIds, withTypeAlert, withTypesSeen } from "./alertTypes";
 import { planAlerts } from "./planAlerts";
 
@@ -14,10 +15,7 @@ const SETTINGS = {
 const at = (day, time) => Date.parse(`${day}T${time}:00+09:00`);
 
 function plan({ now = at(TODAY, "07:00"), fields, area = "north-1", language = "en", ...change }) {
-  const work = cityContentOf(makePackage(fields));
-  let step = work.next();
-  while (!step.done) step = work.next();
-  const content = areaContentOf(step.value, area);
+  const content = areaContentOf(finish(cityContentOf(makePackage(fields))), area);
   return planAlerts({ content, settings: { ...SETTINGS, ...change }, language }, now);
 }
 
