@@ -6,7 +6,9 @@ import { AreaList } from "@/components/area/AreaList";
 import { LoadingState } from "@/components/EmptyState";
 import { GoneScreen } from "@/components/GoneScreen";
 import { DetailHeader } from "@/components/Header";
+import { NoContent } from "@/components/NoContent";
 import { Column, Screen } from "@/components/Screen";
+import { ScrollScreen } from "@/components/ScrollScreen";
 import { useCityAreas } from "@/hooks/useCityAreas";
 import { useLanguage, useText } from "@/hooks/useText";
 import { areaText } from "@/locales/area";
@@ -18,10 +20,16 @@ export function AreasScreen({ route }: ScreenProps<"Areas">): ReactElement {
   const { screens } = useText(commonText);
   const language = useLanguage();
   const cityAreas = useCityAreas();
-  if (cityAreas === undefined) return <LoadingState />;
+  if (!cityAreas)
+    return (
+      <ScrollScreen>
+        <DetailHeader title={screens.Areas} />
+        {cityAreas === null ? <NoContent /> : <LoadingState />}
+      </ScrollScreen>
+    );
 
-  const district = cityAreas?.districts.find(({ name }) => name === (route.params?.district ?? ""));
-  if (!cityAreas || !district) return <GoneScreen title={screens.Areas} />;
+  const district = cityAreas.districts.find(({ name }) => name === (route.params?.district ?? ""));
+  if (!district) return <GoneScreen title={screens.Areas} />;
   return (
     <Screen>
       <Column>

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import { formatTime } from "@core/calendar/format";
 
@@ -10,14 +10,12 @@ import { TabHeader } from "@/components/Header";
 import { Menu, MenuRow } from "@/components/Menu";
 import { ScrollScreen } from "@/components/ScrollScreen";
 import { useText } from "@/hooks/useText";
-import { makeStyles } from "@/hooks/useTheme";
 import { settingsText } from "@/locales/settings";
 import { askPermission, useAlertsStore } from "@/store/alertsStore";
 import { DEFAULT_ALERT_SETTINGS } from "@/store/records";
 import { finishSetup } from "@/store/setupStore";
 
 export function NotificationQuestionScreen(): ReactElement {
-  const styles = useStyles();
   const text = useText(settingsText);
   const unsupported = useAlertsStore((state) => state.permission === "unsupported");
   const [asking, setAsking] = useState(false);
@@ -59,6 +57,6 @@ export function NotificationQuestionScreen(): ReactElement {
   );
 }
 
-const useStyles = makeStyles(() => ({
+const styles = StyleSheet.create({
   actions: { flexGrow: 1, justifyContent: "flex-end", gap: 8, paddingTop: 12 },
-}));
+});

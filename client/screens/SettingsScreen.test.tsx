@@ -4,6 +4,7 @@ import { makePackage } from "../../test-support/packages";
 import { pendingAlerts, system } from "../test-support/fakeNotifications";
 import { launchApp, resumeApp, settle, setUpApp, tap, type } from "../test-support/launchApp";
 import { phone, publish } from "../test-support/phone";
+import { uriOfPart } from "../test-support/startStores";
 
 let mockAndroid = false;
 jest.mock("react-native/Libraries/Utilities/Platform", () => {
@@ -118,6 +119,17 @@ test("changing the area reschedules the alerts", async () => {
   await type(screen.getByTestId("area-search"), "Minato");
   await tap(screen.getByTestId("area-south-1"));
   expect(bodies()[0]).toBe("Tomorrow: Cans");
+});
+
+test("a district whose areas the device has lost offers Retry, and is not called gone", async () => {
+  await setUpApp();
+  for (const part of ["city", "package"]) phone.files.set(uriOfPart(part), "");
+  phone.connected = false;
+  phone.initialUrl = "gomi-calendar://area/list?district=South";
+  await launchApp();
+  phone.connected = true;
+  await tap(button("Retry"));
+  expect(screen.getByTestId("area-south-1")).toBeOnTheScreen();
 });
 
 test("the language changes at once, and can follow the device again", async () => {
