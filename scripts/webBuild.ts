@@ -14,7 +14,7 @@ import { join, resolve } from "node:path";
 import { CLIENT, ROOT, runExpo } from "./expo";
 
 /** GOMI_WEB_DIR lets two builds, and the tests of each, run side by side. */
-export const WEB_DIR = resolve(ROOT, process.env.GOMI_WEB_DIR ?? "dist/web");
+export const WEB_DIR = resolve(ROOT, process.env.GOMI_WEB_DIR || "dist/web");
 
 const NOT_SOURCE = /^(\.|node_modules$|dist$|android$|ios$|test-support$)|\.test\./;
 
@@ -25,6 +25,10 @@ export async function buildWeb(webDir = WEB_DIR): Promise<void> {
   const isCurrent =
     existsSync(webDir) && existsSync(stampFile) && readFileSync(stampFile, "utf8") === stamp;
   if (isCurrent) return;
+  // The folder is about to be deleted. A stamp beside it shows that an earlier build made it.
+  if (existsSync(webDir) && readdirSync(webDir).length > 0 && !existsSync(stampFile)) {
+    throw new Error(`${webDir} holds files that this build did not write. Empty it first.`);
+  }
 
   // Expo exports only into its own project.
   mkdirSync(join(CLIENT, ".expo"), { recursive: true });
@@ -35,6 +39,9 @@ export async function buildWeb(webDir = WEB_DIR): Promise<void> {
       NODE_ENV: "production",
     });
     rmSync(webDir, { recursive: true, force: true });
+    mkdirSync(webDir, { recursive: true });
+    // Until the copy is whole, the stamp marks the folder as ours and matches no sources.
+    writeFileSync(stampFile, "");
     cpSync(exported, webDir, { recursive: true });
     writeFileSync(stampFile, stamp);
   } finally {
