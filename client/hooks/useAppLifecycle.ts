@@ -1,4 +1,4 @@
-import { useDeferredValue, useEffect } from "react";
+import { useEffect, useState } from "react";
 
 import { deviceService } from "@/services/deviceService";
 import { useContentStore } from "@/store/contentStore";
@@ -9,20 +9,24 @@ import { afterPaint } from "./afterPaint";
 import { useLanguage } from "./useText";
 
 /**
- * Starts all that can wait for the first screen, once that is drawn. Returns true up to and
- * including the first render that has the stored content.
+ * Starts all that can wait for the first screen, once that is drawn. Returns true until a frame
+ * with the stored content has been painted.
  */
 export function useAppLifecycle(onDrawn: () => void): boolean {
   const language = useLanguage();
   const loaded = useContentStore((state) => state.loaded);
-  const launching = !useDeferredValue(loaded);
   const unreadable = useRecordsStatus((status) => status.phase === "unreadable");
+
+  const [launching, setLaunching] = useState(true);
 
   useEffect(() => deviceService.declareLanguage(language), [language]);
 
   useEffect(() => {
     if (loaded || unreadable) deviceService.hideSplash();
   }, [loaded, unreadable]);
+
+  // Not a deferred render: that yields to taps, which the first frame would drop.
+  useEffect(() => (loaded ? afterPaint(() => setLaunching(false)) : undefined), [loaded]);
 
   useEffect(() => {
     if (launching) return;
