@@ -1,8 +1,11 @@
 import { makeItem } from "../../../test-support/packages";
-import { groupItems } from "./browse";
+import { finish } from "../../work";
+import { buildGroups } from "./browse";
 
 const outline = (items, language) =>
-  groupItems(items, language).map((group) => `${group.label}:${group.items.map(({ id }) => id)}`);
+  finish(buildGroups(items, language)).map(
+    (group) => `${group.label}:${group.items.map(({ id }) => id)}`,
+  );
 const item = (name, reading, en = "") =>
   makeItem(name, name, { reading, translations: { en: { name: en } } });
 

@@ -1,6 +1,6 @@
 import type { Item } from "../../content/types";
 import type { Language } from "../../language";
-import { finish, inSteps, type Work } from "../../work";
+import { inSteps, type Work } from "../../work";
 import { plainKana, VOWEL_OF } from "../kana";
 import { normalize } from "../normalize";
 
@@ -45,11 +45,6 @@ interface Filed {
 export function buildGroups(items: Item[], language: Language): Work<ItemGroup[]> {
   const isEnglish = language === "en" && items.filter(englishName).length * 2 >= items.length;
   return isEnglish ? group(items, LETTERS, byAlphabet) : group(items, KANA_ROWS, byGojuon);
-}
-
-/** The same groups, without a pause. */
-export function groupItems(items: Item[], language: Language): ItemGroup[] {
-  return finish(buildGroups(items, language));
 }
 
 function* group(items: Item[], rows: string[], file: (item: Item) => Filed): Work<ItemGroup[]> {
