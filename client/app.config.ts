@@ -18,7 +18,7 @@ const config: ExpoConfig = {
   name: NAMES.ja,
   slug: "gomi-calendar",
   scheme: "gomi-calendar",
-  version: "1.0.0",
+  version: "1.1.0",
   userInterfaceStyle: "automatic",
   icon: "./assets/icon.png",
   locales: Object.fromEntries(
