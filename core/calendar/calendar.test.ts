@@ -74,18 +74,25 @@ test("Home's banner holds imminent changes, read or not, then unread ones", () =
 });
 
 test("short names never make two types look alike", () => {
-  const names = ["燃やすごみ", "プラスチック容器", "プラスチック製品", "ペットボトル"];
-  expect([...shortNames(names.map((name) => makeType(name, name))).values()]).toEqual([
-    "燃やす",
+  const names = [
+    "燃やすごみ",
+    "燃やさないごみ",
     "プラスチック容器",
     "プラスチック製品",
-    "ペット…",
+    "空き缶・ペットボトル",
+  ];
+  expect([...shortNames(names.map((name) => makeType(name, name))).values()]).toEqual([
+    "燃やす",
+    "燃やさない",
+    "プラスチック容器",
+    "プラスチック製品",
+    "空き缶・ペ…",
   ]);
 });
 
 test("printed pages hold every month, and the city's text stays text", () => {
   const wasteTypes = [makeType("burnable", "<script>alert(1)</script>, a;\nb"), cans];
-  const words = { unpublished: "", byBooking: "", by: (time) => `by ${time}` };
+  const words = { unpublished: "", noCollection: "", byBooking: "", by: (time) => `by ${time}` };
   const html = printPages(
     contentOf({ wasteTypes, city: { name: "</title><b>" } }),
     publishedMonths(content),

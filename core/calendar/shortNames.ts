@@ -1,7 +1,7 @@
 import type { WasteType } from "../content/types";
 
-/** In half-width characters: what a month cell holds on the narrowest phone. */
-const MAX_WIDTH = 6;
+/** What a month cell holds on the narrowest phone: a line of letters, or two lines of kana. */
+const MAX_LENGTH = 6;
 
 /** A name for each type's month cells: the city's own, or as much of the name as tells it apart. */
 export function shortNames(types: WasteType[]): Map<string, string> {
@@ -18,12 +18,9 @@ export function shortNames(types: WasteType[]): Map<string, string> {
 }
 
 function clip(name: string): string {
-  let width = 0;
-  const fitting = [...name].filter(
-    (character) => (width += character > "\u00ff" ? 2 : 1) <= MAX_WIDTH,
-  );
+  const characters = [...name];
+  if (characters.length <= MAX_LENGTH) return name;
+  const start = characters.slice(0, MAX_LENGTH - 1).join("");
   // Unmarked, the start of 空き缶・ペットボトル would read as cans alone.
-  return fitting.length === [...name].length
-    ? name
-    : `${fitting.join("").replace(/[\s・(（]+$/, "")}…`;
+  return `${start.replace(/[\s・(（]+$/, "")}…`;
 }
