@@ -66,6 +66,61 @@ test("a swipe turns the month", async ({ app, page }) => {
   await expect(page.getByRole("heading", { name: "February 2027" })).toBeVisible();
 });
 
+test("a swipe by mouse turns the week, and opens no day", async ({ app, page }) => {
+  await app.setUp();
+  await page.getByTestId("view-week").click();
+  const { x, y } = await page.getByTestId("day-2027-01-07").boundingBox();
+  await page.mouse.move(x + 250, y + 20);
+  await page.mouse.down();
+  await page.mouse.move(x + 50, y + 20, { steps: 8 });
+  await page.mouse.up();
+  await expect(page.getByTestId("day-2027-01-14")).toHaveAttribute("aria-expanded", "false");
+});
+
+test.describe("by touch", () => {
+  test.use({ hasTouch: true, isMobile: true });
+
+  test("a pinch zooms the month, and does not turn it", async ({ app, page }) => {
+    await app.setUp();
+    await page.getByTestId("view-month").tap();
+    const { x, y } = await page.getByTestId("day-2027-01-14").boundingBox();
+    const devTools = await page.context().newCDPSession(page);
+    const touch = (type, spread) =>
+      devTools.send("Input.dispatchTouchEvent", {
+        type,
+        touchPoints: spread ? [x - spread, x + spread].map((at) => ({ x: at, y })) : [],
+      });
+    await touch("touchStart", 10);
+    for (let spread = 20; spread <= 120; spread += 10) await touch("touchMove", spread);
+    await touch("touchEnd");
+    await expect.poll(() => page.evaluate(() => visualViewport.scale)).toBeGreaterThan(1);
+    await expect(page.getByRole("heading", { name: "January 2027" })).toBeAttached();
+  });
+});
+
+test("the keyboard keeps its place through a detail screen and at the last month", async ({
+  app,
+  page,
+}) => {
+  await app.setUp();
+  const cans = page.getByTestId("today-card").getByRole("button", { name: /Cans/ });
+  await cans.press("Enter");
+  const back = page.getByRole("button", { name: "Back" });
+  await expect(page.locator(":focus").getByRole("button", { name: "Back" })).toBeVisible();
+  await page.keyboard.press("Tab");
+  await expect(back).toBeFocused();
+  await page.keyboard.press("Enter");
+  await expect(cans).toBeFocused();
+
+  await page.getByTestId("view-month").press("Enter");
+  const next = page.getByTestId("next-period");
+  await next.focus();
+  for (let presses = 0; presses < 3; presses++) await page.keyboard.press("Enter");
+  await expect(page.getByRole("heading", { name: "March 2027" })).toBeVisible();
+  await expect(next).toBeDisabled();
+  await expect(next).toBeFocused();
+});
+
 test("Kawasaki's 宿河原 shows its own days", async ({ app, page }) => {
   test.skip(!hasRealData, "needs GOMI_REAL_DATA");
   const content = JSON.parse(readRealData("kawasaki", "content", "package.json"));

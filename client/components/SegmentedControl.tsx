@@ -33,7 +33,7 @@ export function SegmentedControl<Value>({
             key={segment.label}
             testID={segment.testID}
             {...toggleProps(selected)}
-            style={[styles.segment, selected && styles.selected]}
+            style={[styles.segment, largeText && styles.half, selected && styles.selected]}
             onPress={() => onChange(segment.value)}
           >
             <AppText variant="label" color={selected ? "accent" : "secondary"} style={styles.label}>
@@ -62,6 +62,8 @@ const useStyles = makeStyles((colors) => ({
     paddingHorizontal: 8,
     borderRadius: RADIUS.button,
   },
+  // A long first label then has a row to itself, and two short ones share the next.
+  half: { minWidth: "45%" },
   selected: { backgroundColor: colors.card, boxShadow: "0 1px 3px rgba(15, 23, 42, 0.12)" },
   label: { textAlign: "center" },
 }));

@@ -4,7 +4,10 @@ type AriaProps = Pick<AccessibilityProps, Extract<keyof AccessibilityProps, `ari
 
 /** Unlike a `View`, a box anchors absolute children only if its style says `position`. */
 export type BoxProps = AriaProps &
-  Pick<ViewProps, "children" | "style" | "testID" | "role" | "accessible">;
+  Pick<ViewProps, "children" | "style" | "testID" | "role" | "accessible"> & {
+    /** Out of reach of a browser's keyboard. Phones ignore it. */
+    inert?: boolean;
+  };
 
 export type WordsProps = AriaProps &
   Pick<

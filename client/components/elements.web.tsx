@@ -38,6 +38,8 @@ export function Words({
   return <a href={link.href} target={target} rel="noreferrer" {...shared} />;
 }
 
-export function PressArea({ onPress, ...rest }: PressAreaProps): ReactElement {
-  return <button type="button" onClick={onPress} {...attributes("box", [rest.style], rest)} />;
+export function PressArea({ onPress, disabled, ...rest }: PressAreaProps): ReactElement {
+  // The `disabled` attribute would drop the keyboard's focus.
+  const action = disabled ? { "aria-disabled": true } : { onClick: onPress };
+  return <button type="button" {...action} {...attributes("box", [rest.style], rest)} />;
 }

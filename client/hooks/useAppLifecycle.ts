@@ -1,8 +1,8 @@
-import { useEffect, useState } from "react";
+import { useEffect, useLayoutEffect, useState } from "react";
 
 import { deviceService } from "@/services/deviceService";
 import { useContentStore } from "@/store/contentStore";
-import { keepCurrent } from "@/store/lifecycle";
+import { keepCurrent, keepTime } from "@/store/lifecycle";
 import { useRecordsStatus } from "@/store/recordsStore";
 
 import { afterPaint } from "./afterPaint";
@@ -18,6 +18,9 @@ export function useAppLifecycle(onDrawn: () => void): boolean {
   const unreadable = useRecordsStatus((status) => status.phase === "unreadable");
 
   const [launching, setLaunching] = useState(true);
+
+  // Before any paint: the process may have been started last night, by the background task.
+  useLayoutEffect(keepTime, []);
 
   useEffect(() => deviceService.declareLanguage(language), [language]);
 

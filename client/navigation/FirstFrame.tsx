@@ -19,7 +19,7 @@ export function FirstFrame(): ReactElement {
   const today = useToday();
   return (
     <IconsContext value={false}>
-      <Box testID="first-frame" style={[StyleSheet.absoluteFill, styles.frame]}>
+      <Box inert testID="first-frame" style={[StyleSheet.absoluteFill, styles.frame]}>
         <Box style={styles.page}>
           <Screen>
             <Column>

@@ -3,7 +3,6 @@ import {
   DarkTheme,
   DefaultTheme,
   NavigationContainer,
-  useIsFocused,
   type NavigationContainerRef,
   type ParamListBase,
 } from "@react-navigation/native";
@@ -14,7 +13,7 @@ import {
   type ReactElement,
   type Ref,
 } from "react";
-import { Platform, StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 
 import { OfflineBar } from "@/components/OfflineBar";
@@ -52,7 +51,6 @@ export function TabsNavigator({ atHome, onMounted }: TabsNavigatorProps): ReactE
     >
       <Tabs.Navigator
         screenOptions={{ headerShown: false }}
-        screenLayout={({ children }) => <InertUnlessFocused>{children}</InertUnlessFocused>}
         tabBar={(props) => <ConnectedTabBar {...props} onMounted={onMounted} />}
       >
         {TAB_NAMES.map((name) => (
@@ -88,16 +86,6 @@ export function SetupNavigator(): ReactElement {
       </Container>
       <OfflineBar />
     </SafeAreaView>
-  );
-}
-
-/** A browser keeps a hidden tab in the page, where the keyboard could still reach it. */
-function InertUnlessFocused({ children }: { children: ReactElement }): ReactElement {
-  const inert = !useIsFocused();
-  return (
-    <View style={styles.fill} {...(Platform.OS === "web" && { inert })}>
-      {children}
-    </View>
   );
 }
 

@@ -12,6 +12,7 @@ import { CalendarScreen } from "@/screens/CalendarScreen";
 import { useContentStore } from "@/store/contentStore";
 import { useRecordsStore } from "@/store/recordsStore";
 
+import { FocusScope } from "./FocusScope";
 import { later } from "./later";
 import { DETAIL_NAMES, TAB_ROOTS, type ScreenName, type StackParams, type TabName } from "./routes";
 
@@ -32,10 +33,12 @@ export function TabStack({ route }: { route: { name: TabName } }): ReactElement 
   // On a first launch, area setup waits here for the content that it needs.
   const isSetup = route.name === "HomeTab" && !hasArea;
   return (
-    <ScrollScreen>
-      <TabHeader title={isSetup ? text.screens.Districts : text.screens[TAB_ROOTS[route.name]]} />
-      <NoContent />
-    </ScrollScreen>
+    <FocusScope>
+      <ScrollScreen>
+        <TabHeader title={isSetup ? text.screens.Districts : text.screens[TAB_ROOTS[route.name]]} />
+        <NoContent />
+      </ScrollScreen>
+    </FocusScope>
   );
 }
 
@@ -54,6 +57,7 @@ function ScreenStack({ names }: { names: ScreenName[] }): ReactElement {
         animation: still ? "none" : "default",
         cardStyle: styles.card,
       })}
+      screenLayout={({ children }) => <FocusScope>{children}</FocusScope>}
     >
       {names.map((name) => (
         <Stack.Screen key={name} name={name} component={SCREENS[name]} />

@@ -37,11 +37,11 @@
         font: inherit;
         text-align: start;
       }
-      :where(button.box:enabled) {
+      :where(button.box:not([aria-disabled])) {
         cursor: pointer;
         touch-action: manipulation;
       }
-      :where(button.box:enabled:active) {
+      :where(button.box:not([aria-disabled]):active) {
         opacity: 0.6;
       }
       :where(.words) {

@@ -1,7 +1,16 @@
 import { screen, within } from "@testing-library/react-native";
 
 import { makeNotice, makePackage, TOMORROW } from "../../test-support/packages";
-import { launchApp, resumeApp, setUpApp, tap, type, wait } from "../test-support/launchApp";
+import {
+  launchApp,
+  newProcess,
+  openInRunningProcess,
+  resumeApp,
+  setUpApp,
+  tap,
+  type,
+  wait,
+} from "../test-support/launchApp";
 import { BASE_URL, phone, publish } from "../test-support/phone";
 
 const HOUR = 3_600_000;
@@ -28,7 +37,7 @@ test("acceptance 3: tapping a date of the month lists the package's types", asyn
 
   await tap(within(screen.getByLabelText("Pick out a type's days")).getByLabelText("Burnable"));
   expect(byId("day-2027-01-13")).not.toHaveTextContent(/Cans/);
-  expect(byId("picked-type")).toHaveTextContent(/Mon, Jan 4, Thu, Jan 7/);
+  expect(byId("picked-type")).toHaveTextContent(/Mon, Jan 4 · Thu, Jan 7/);
 });
 
 test("the cards follow the deadline, midnight and a resume three days later", async () => {
@@ -123,6 +132,35 @@ test("a deep link opens the calendar on its day", async () => {
   expect(byId("selected-day")).toHaveTextContent(/Thu, Feb 4.*Burnable/);
 });
 
+test("the first frame shows this morning, in a process that started last night", async () => {
+  await setUpApp();
+  newProcess();
+  require("@/store/deviceStore").currentLanguage();
+  jest.setSystemTime(Date.now() + 24 * HOUR);
+  const frames = jest.spyOn(globalThis, "requestAnimationFrame").mockReturnValue(0);
+  await openInRunningProcess();
+  frames.mockRestore();
+  const card = within(byId("first-frame")).getByTestId("today-card");
+  expect(card).toHaveTextContent(/Thu, Jan 7.*Burnable/);
+});
+
+test("at large text, Tomorrow comes first once today is over", async () => {
+  phone.fontScale = 2;
+  await setUpApp();
+  const order = () => screen.getAllByTestId(/-card$/).map(({ props }) => props.testID);
+  expect(order()).toEqual(["today-card", "tomorrow-card"]);
+  await resumeApp("2027-01-06T20:00:00+09:00");
+  expect(order()).toEqual(["tomorrow-card", "today-card"]);
+});
+
+test("the banner says which days a change is about", async () => {
+  const affectedDates = ["2027-01-14", "2027-01-13"];
+  await setUpApp(
+    makePackage({ notices: [makeNotice("move", { category: "scheduleChange", affectedDates })] }),
+  );
+  expect(byId("change-banner")).toHaveTextContent(/Wed, Jan 13 · Thu, Jan 14/);
+});
+
 test("at large text, a linked day stands above the month's list", async () => {
   await setUpApp();
   phone.initialUrl = "gomi-calendar://?date=2027-02-25";
@@ -148,7 +186,7 @@ test("a type's days in a month that is only partly published are not called none
   expect(byId("picked-type")).toHaveTextContent(/Schedule not yet published/);
 });
 
-test("a dated type that needs a booking says so in the week", async () => {
+test("a dated type that needs a booking says so in the week and the month", async () => {
   await setUpApp(
     makePackage({
       collectionDays: [{ areaId: "north-1", date: TOMORROW, wasteTypeIds: ["bulky"] }],
@@ -156,4 +194,6 @@ test("a dated type that needs a booking says so in the week", async () => {
   );
   await tap(byId("view-week"));
   expect(byId(`day-${TOMORROW}`)).toHaveTextContent(/Bulky \(by booking only\)/);
+  await tap(byId("view-month"));
+  expect(byId(`day-${TOMORROW}`)).toHaveTextContent(/Bulky\s\(book\)/);
 });

@@ -22,14 +22,24 @@ export function onResume(listener: () => void): () => void {
   return () => subscription.remove();
 }
 
-/** Keeps the clock, the records and the content current while the app runs. Returns how to stop. */
-export function keepCurrent(): () => void {
-  void refreshContent();
+/** Keeps the clock current while the app runs. Returns how to stop. */
+export function keepTime(): () => void {
   let stopClock = followDevice();
   const stopResumes = onResume(() => {
     // Timers sleep with the app, so the pending one may be days late.
     stopClock();
     stopClock = followDevice();
+  });
+  return () => {
+    stopClock();
+    stopResumes();
+  };
+}
+
+/** Keeps the records and the content current while the app runs. Returns how to stop. */
+export function keepCurrent(): () => void {
+  void refreshContent();
+  const stopResumes = onResume(() => {
     retryUnsavedRecords();
     void refreshAfresh();
   });
@@ -40,7 +50,6 @@ export function keepCurrent(): () => void {
   });
   const stopOtherTabs = followOtherTabs(loadContent);
   return () => {
-    stopClock();
     stopResumes();
     stopNetwork();
     stopOtherTabs();

@@ -21,7 +21,8 @@ export async function launchAlerts() {
     openDay: jest.fn(),
     openNotices: jest.fn(),
   };
-  const { keepCurrent, loadStoredState } = require("@/store/lifecycle");
+  const { keepCurrent, keepTime, loadStoredState } = require("@/store/lifecycle");
+  keepTime();
   void loadStoredState().then(() => {
     keepCurrent();
     require("@/store/alertLifecycle").keepAlertsCurrent(stores);

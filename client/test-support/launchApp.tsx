@@ -41,6 +41,11 @@ export function newProcess() {
 /** Starts the whole app in a new process, as tapping its icon does, and waits until it is idle. */
 export async function launchApp() {
   newProcess();
+  await openInRunningProcess();
+}
+
+/** Taps the icon while the process lives on without a screen, as after a background task. */
+export async function openInRunningProcess() {
   const App = require("../App").default;
   running = render(<App />);
   await settle();

@@ -2,6 +2,8 @@ import { memo, type ReactElement } from "react";
 
 import { bannerNotices } from "@core/calendar/bannerNotices";
 import { formatDay, formatTime } from "@core/calendar/format";
+import type { Day } from "@core/dates";
+import type { Language } from "@core/language";
 
 import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useContent } from "@/hooks/useContent";
@@ -14,6 +16,8 @@ import { commonText } from "@/locales/common";
 import { useRefreshStore } from "@/store/refreshStore";
 
 import { Banner } from "../Banner";
+
+const DAYS_LISTED = 3;
 
 /** What the resident should know before trusting the days below. */
 export const CalendarBanners = memo(function CalendarBanners(): ReactElement {
@@ -51,7 +55,12 @@ export const CalendarBanners = memo(function CalendarBanners(): ReactElement {
         <Banner
           testID="change-banner"
           text={notice.title}
-          detail={others.length > 0 ? text.more(others.length) : undefined}
+          detail={[
+            listDays(notice.affectedDates ?? [], language),
+            others.length > 0 && text.more(others.length),
+          ]
+            .filter(Boolean)
+            .join("\n")}
           onPress={() =>
             // Once the first is read, the list is the only way on to the others.
             readIds.has(notice.id) && others.length > 0
@@ -63,3 +72,12 @@ export const CalendarBanners = memo(function CalendarBanners(): ReactElement {
     </>
   );
 });
+
+/** Without its dates, "Plastics move to Thursday" would seem to be about this week. */
+function listDays(days: Day[], language: Language): string {
+  const listed = [...days]
+    .sort()
+    .slice(0, DAYS_LISTED)
+    .map((day) => formatDay(day, language));
+  return [...listed, ...(days.length > DAYS_LISTED ? ["…"] : [])].join(" · ");
+}

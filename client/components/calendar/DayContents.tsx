@@ -58,7 +58,7 @@ export function DayTypes({ day, large, rowStyle }: DayTypesProps): ReactElement 
           <TypeRow
             key={type.id}
             type={type}
-            size={large ? "large" : "medium"}
+            size={large ? "large" : passed ? "small" : "medium"}
             detail={details.filter(Boolean).join(" · ")}
             detailColor={passed ? "warning" : large ? "accent" : "secondary"}
             style={rowStyle}

@@ -25,10 +25,10 @@ export function DayList({ dates }: { dates: Day[] }): ReactElement {
   const [openDate, setOpenDate] = useState<Day | null>(null);
   return (
     <Box style={styles.list}>
-      {dates.map((date, position) => (
-        // Keyed by position, so that another week reuses the rows.
+      {dates.map((date) => (
+        // A row kept for the next week would take the click that ends a swipe by mouse.
         <DayRow
-          key={position}
+          key={date}
           date={date}
           open={date === openDate}
           onPress={() => setOpenDate(date === openDate ? null : date)}

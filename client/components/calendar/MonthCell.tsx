@@ -36,7 +36,9 @@ export const MonthCell = memo(function MonthCell(props: MonthCellProps): ReactEl
   const text = calendarText[language];
   const day = calendarDay(content, date);
   const types = pickedTypeId ? day.types.filter(({ id }) => id === pickedTypeId) : day.types;
-  const names = types.map(({ id }) => shortNames.get(id));
+  const names = types.map(({ id, pickup }) =>
+    pickup === "onRequest" ? `${shortNames.get(id)}\n${text.cellBooking}` : shortNames.get(id),
+  );
   const lines = names.length > 2 ? [names[0], `+${names.length - 1}`] : names;
   const isPaused = day.published && day.explained && day.types.length === 0;
   const isMarked = day.changes.length > 0 || (day.explained && !isPaused);

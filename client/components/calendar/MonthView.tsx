@@ -82,7 +82,7 @@ export function MonthView({ selected, onSelect }: MonthViewProps): ReactElement 
 /** Which of the month's dates have the type that was picked in the legend. */
 function PickedType({ type, dates }: { type: ShownWasteType; dates: Day[] }): ReactElement {
   const text = useText(calendarText);
-  const { listSeparator, unpublished } = useText(collectionText);
+  const { unpublished } = useText(collectionText);
   const language = useLanguage();
   const content = useContent();
   const parts = dates
@@ -91,7 +91,7 @@ function PickedType({ type, dates }: { type: ShownWasteType; dates: Day[] }): Re
   if (!dates.every((date) => isPublished(content, date))) parts.push(unpublished);
   return (
     <Card testID="picked-type">
-      <TypeRow type={type} detail={parts.join(listSeparator) || text.noneThisMonth} />
+      <TypeRow type={type} detail={parts.join(" · ") || text.noneThisMonth} />
     </Card>
   );
 }

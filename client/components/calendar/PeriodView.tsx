@@ -31,7 +31,7 @@ interface PeriodViewProps {
 
 // Browsers would otherwise take a sideways drag as scrolling or as selecting text.
 const SWIPEABLE = Platform.select({
-  web: { touchAction: "pan-y", userSelect: "none" } as ViewStyle,
+  web: { touchAction: "pan-y pinch-zoom", userSelect: "none" } as ViewStyle,
 });
 
 /** The week or the month around a date, with arrows and swipes that stop at the published range. */
@@ -58,7 +58,7 @@ export const PeriodView = memo(function PeriodView({
       ? formatDay(start, language, "month")
       : [start, addDays(start, 6)]
           .map((day) => formatDay(day, language, "monthAndDate"))
-          .join(" – ");
+          .join(largeText ? " –\n" : " – ");
 
   function move(step: -1 | 1): void {
     const target = neighbours[step];

@@ -4,25 +4,23 @@ import { isTodayOver } from "@core/calendar/collections";
 import { addDays } from "@core/dates";
 
 import { useContent } from "@/hooks/useContent";
+import { useLargeText } from "@/hooks/useLargeText";
 import { useText } from "@/hooks/useText";
 import { useWallClock } from "@/hooks/useWallClock";
 import { calendarText } from "@/locales/calendar";
 
 import { DayCard } from "./DayCard";
 
-export const TodayAndTomorrow = memo(function TodayAndTomorrow(): ReactElement {
+export const TodayAndTomorrow = memo(function TodayAndTomorrow(): ReactElement[] {
   const text = useText(calendarText);
   const now = useWallClock();
   const todayIsOver = isTodayOver(useContent(), now);
-  return (
-    <>
-      <DayCard testID="today-card" name={text.today} date={now.day} hero={!todayIsOver} />
-      <DayCard
-        testID="tomorrow-card"
-        name={text.tomorrow}
-        date={addDays(now.day, 1)}
-        hero={todayIsOver}
-      />
-    </>
-  );
+  const largeText = useLargeText();
+  const cards = [
+    { testID: "today-card", name: text.today, date: now.day, hero: !todayIsOver },
+    { testID: "tomorrow-card", name: text.tomorrow, date: addDays(now.day, 1), hero: todayIsOver },
+  ];
+  // At large text one card fills the screen, so it must be the one that matters.
+  if (largeText && todayIsOver) cards.reverse();
+  return cards.map((card) => <DayCard key={card.testID} {...card} />);
 });
