@@ -16,6 +16,14 @@ const test = base.extend({
 
 const button = (page, name) => page.getByRole("button", { name });
 
+/** Keeps these requests waiting. Returns how to let them through. */
+async function hold(page, urls) {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  await page.route(urls, (route) => released.then(() => route.continue()));
+  return release;
+}
+
 /** Runs in the page: leaves the area's file readable, but with nothing that Home can draw. */
 async function damageAreaFile() {
   const result = (request) =>
@@ -28,6 +36,22 @@ async function damageAreaFile() {
   files.put(JSON.stringify(file), name);
   await new Promise((resolve) => (files.transaction.oncomplete = resolve));
 }
+
+test("a first download that is under way", async ({ app, page, check }) => {
+  app.publish(makePackage());
+  const release = await hold(page, "**/content/package.json*");
+  await app.open();
+  await check("Downloading the city's calendar…");
+  release();
+});
+
+test("a screen that is still loading", async ({ app, page, check }) => {
+  await app.setUp();
+  const release = await hold(page, "**/laterScreens-*.js");
+  await app.open("/guide");
+  await check("Loading…");
+  release();
+});
 
 test("no content, in setup and on a tab", async ({ app, page, check }) => {
   await app.goOffline();

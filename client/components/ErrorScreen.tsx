@@ -3,10 +3,9 @@ import type { ReactElement } from "react";
 import { useText } from "@/hooks/useText";
 import { commonText } from "@/locales/common";
 
+import { AppScreen } from "./AppScreen";
 import { Button } from "./Button";
 import { EmptyState } from "./EmptyState";
-import { TabHeader } from "./Header";
-import { ScrollScreen } from "./ScrollScreen";
 
 interface ErrorScreenProps {
   cause: keyof (typeof commonText)["en"]["errors"];
@@ -17,11 +16,10 @@ export function ErrorScreen({ cause, onAction }: ErrorScreenProps): ReactElement
   const text = useText(commonText);
   const { title, hint, action } = text.errors[cause];
   return (
-    <ScrollScreen>
-      <TabHeader title={text.appName} />
+    <AppScreen>
       <EmptyState icon="alert-circle" title={title} hint={hint}>
         <Button label={action} onPress={onAction} />
       </EmptyState>
-    </ScrollScreen>
+    </AppScreen>
   );
 }

@@ -2,6 +2,7 @@ import { useMemo, type ReactElement } from "react";
 
 import { localizeAreaContent } from "@core/content/areaContent";
 
+import { AppScreen } from "@/components/AppScreen";
 import { LoadingState } from "@/components/EmptyState";
 import { ErrorScreen } from "@/components/ErrorScreen";
 import { NoContent } from "@/components/NoContent";
@@ -43,10 +44,20 @@ function Stage(props: TabsProps): ReactElement | null {
 
   if (unreadable) return <ErrorScreen cause="unreadable" onAction={loadStoredState} />;
   if (!loaded) return null;
-  if (awaitingDownload) return <NoContent />;
+  if (awaitingDownload)
+    return (
+      <AppScreen>
+        <NoContent />
+      </AppScreen>
+    );
   if (asking) return <NotificationQuestion />;
   if (!content || (content.area && savedAreaId !== null)) return <Tabs {...props} />;
   // An area has just been chosen, and its days are being read.
-  if (savedAreaId !== null && savedAreaId !== areaId) return <LoadingState />;
+  if (savedAreaId !== null && savedAreaId !== areaId)
+    return (
+      <AppScreen>
+        <LoadingState />
+      </AppScreen>
+    );
   return <SetupNavigator />;
 }

@@ -1,6 +1,7 @@
 import { useEffect, type ComponentType, type ReactElement } from "react";
 import { create } from "zustand";
 
+import { AppScreen } from "@/components/AppScreen";
 import { LoadingState } from "@/components/EmptyState";
 import { ErrorScreen } from "@/components/ErrorScreen";
 
@@ -31,7 +32,12 @@ export function later(name: LaterName): ComponentType<object> {
       if (!screens) loadLaterScreens();
     }, [screens]);
     if (failed && !screens) return <ErrorScreen cause="unexpected" onAction={loadLaterScreens} />;
-    if (!screens) return <LoadingState />;
+    if (!screens)
+      return (
+        <AppScreen>
+          <LoadingState />
+        </AppScreen>
+      );
     const Loaded = screens[name] as ComponentType<object>;
     return <Loaded {...props} />;
   };
