@@ -19,7 +19,7 @@ test("an editor goes from init to search, with paths from the folder they typed 
 
   expect(city(["init", "sheets"]).status).toBe(0);
   expect(city(["init", "sheets"]).status).toBe(1);
-  expect(city(["build", "sheets", "--out", "site"]).stdout).toContain("3 areas");
+  expect(city(["build", "sheets", "--out", "site"]).stdout).toContain("Areas: 3");
   expect(city(["check", "site"], { locale: "ja_JP.UTF-8" }).stdout).toContain("問題はありません");
   expect(city(["search", "site", "--json"], { input: "ｶｻ\r\n\n" }).stdout).toBe(
     '{"query":"ｶｻ","ids":["umbrella"]}\n{"query":"","ids":[]}\n',

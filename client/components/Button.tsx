@@ -1,9 +1,9 @@
 import type { ReactElement } from "react";
-import { ActivityIndicator } from "react-native";
+import { ActivityIndicator, StyleSheet } from "react-native";
 
 import type { ColorName } from "@/constants/colors";
 import { RADIUS } from "@/constants/layout";
-import { makeStyles, useColors } from "@/hooks/useTheme";
+import { useColors } from "@/hooks/useTheme";
 
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
@@ -32,7 +32,6 @@ export function Button({
   style,
   ...rest
 }: ButtonProps): ReactElement {
-  const styles = useStyles();
   const colors = useColors();
   const { fill, ink } = KINDS[kind];
   return (
@@ -53,7 +52,7 @@ export function Button({
   );
 }
 
-const useStyles = makeStyles(() => ({
+const styles = StyleSheet.create({
   button: {
     flexDirection: "row",
     alignItems: "center",
@@ -65,4 +64,4 @@ const useStyles = makeStyles(() => ({
     borderRadius: RADIUS.button,
   },
   label: { textAlign: "center" },
-}));
+});

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useLanguage, useText } from "@/hooks/useText";
 import { commonText } from "@/locales/common";
 import { describeOutcome } from "@/locales/updates";
-import { refreshContent, useRefreshStore } from "@/store/refreshStore";
+import { hasSucceeded, refreshContent, useRefreshStore } from "@/store/refreshStore";
 
 import { Button } from "./Button";
 import { EmptyState, LoadingState } from "./EmptyState";
@@ -14,12 +14,11 @@ export function NoContent(): ReactElement {
   const language = useLanguage();
   const { activity, outcome } = useRefreshStore();
   if (!outcome || activity === "downloading") return <LoadingState label={text.downloading} />;
-  const succeeded = outcome.kind === "updated" || outcome.kind === "upToDate";
   return (
     <EmptyState
       icon="cloud-off"
       title={text.noContent}
-      hint={succeeded ? undefined : describeOutcome(outcome, language)}
+      hint={hasSucceeded(outcome) ? undefined : describeOutcome(outcome, language)}
     >
       <Button
         label={text.retry}

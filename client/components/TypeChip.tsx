@@ -16,14 +16,14 @@ export function TypeChip({ type }: { type: ShownWasteType }): ReactElement {
   return (
     <Box style={[styles.chip, filled(tintOf(type.colorHex))]}>
       <TypeDot color={type.colorHex} />
-      <AppText variant="tag">
-        {type.name}
+      <Box style={styles.names}>
+        <AppText variant="tag">{type.name}</AppText>
         {type.originalName && (
           <AppText variant="note" color="secondary">
-            {` ${type.originalName}`}
+            {type.originalName}
           </AppText>
         )}
-      </AppText>
+      </Box>
     </Box>
   );
 }
@@ -37,5 +37,13 @@ const styles = StyleSheet.create({
     paddingHorizontal: 8,
     paddingVertical: 4,
     borderRadius: RADIUS.chip,
+  },
+  // The Japanese name drops to the next line whole.
+  names: {
+    flexShrink: 1,
+    flexDirection: "row",
+    flexWrap: "wrap",
+    alignItems: "center",
+    columnGap: 4,
   },
 });

@@ -3,7 +3,7 @@ import type { RefreshControlProps } from "react-native";
 
 import { describeOutcome } from "@/locales/updates";
 import { currentLanguage } from "@/store/deviceStore";
-import { refreshContent } from "@/store/refreshStore";
+import { hasSucceeded, refreshContent } from "@/store/refreshStore";
 import { showToast } from "@/store/toastStore";
 
 import { useColors } from "./useTheme";
@@ -18,8 +18,10 @@ export function usePullToRefresh(): RefreshControlProps {
     setRefreshing(true);
     const outcome = await refreshContent();
     setRefreshing(false);
-    const succeeded = outcome.kind === "updated" || outcome.kind === "upToDate";
-    showToast(succeeded ? "success" : "error", describeOutcome(outcome, currentLanguage()));
+    showToast(
+      hasSucceeded(outcome) ? "success" : "error",
+      describeOutcome(outcome, currentLanguage()),
+    );
   }
 
   return {

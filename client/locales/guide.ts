@@ -4,7 +4,6 @@ const en = {
   mainItems: "Main items",
   howToPutOut: "How to put out",
   precautions: "Precautions",
-  putOutBy: (time: string) => `Put out by ${time}`,
   noTypes: "No waste types published yet",
 };
 
@@ -12,7 +11,6 @@ const ja: typeof en = {
   mainItems: "主な品目",
   howToPutOut: "出し方",
   precautions: "注意すること",
-  putOutBy: (time) => `${time}までに出してください`,
   noTypes: "ごみの種類はまだ掲載されていません",
 };
 

@@ -14,7 +14,6 @@ const en = {
     near: (deadline: string) =>
       `Android can delay alerts by an hour, so this one may miss the ${deadline} deadline`,
   },
-  listSeparator: ", ",
   urgentPush: "Urgent notice push",
   urgentPushHint: "Such as a collection cancelled for a typhoon",
   notificationsOff: "Notifications are off for this app",
@@ -68,7 +67,6 @@ const ja: typeof en = {
     near: (deadline) =>
       `Androidでは通知が1時間ほど遅れ、締め切り（${deadline}）を過ぎることがあります`,
   },
-  listSeparator: "、",
   urgentPush: "緊急のお知らせの通知",
   urgentPushHint: "台風による収集の中止など",
   notificationsOff: "このアプリの通知はオフになっています",

@@ -170,6 +170,13 @@ test("at large text, a linked day stands above the month's list", async () => {
   expect(first).toHaveTextContent(/Thu, Feb 25.*Burnable/);
 });
 
+test.each(["9999-12-31", "0100-01-01", "soon"])("a link to %s opens this week", async (date) => {
+  await setUpApp();
+  phone.initialUrl = `gomi-calendar://?view=week&date=${date}`;
+  await launchApp();
+  expect(byId(`day-${TOMORROW}`)).toHaveTextContent(/Thu7Burnable/);
+});
+
 test("a day that a link opened does not outlive that day", async () => {
   await setUpApp();
   phone.initialUrl = `gomi-calendar://?date=${TOMORROW}`;

@@ -1,7 +1,7 @@
 import { useCallback, useRef, type ReactElement } from "react";
 import type { ScrollView } from "react-native";
 
-import { addDays, isDay, monthOf, type Day } from "@core/dates";
+import { addDays, daysBetween, isDay, monthOf, type Day } from "@core/dates";
 
 import { CalendarTop } from "@/components/calendar/CalendarTop";
 import { PeriodView } from "@/components/calendar/PeriodView";
@@ -13,12 +13,16 @@ import { useReducedMotion } from "@/hooks/useReducedMotion";
 import { useToday } from "@/hooks/useWallClock";
 import { CALENDAR_VIEWS, type CalendarView, type ScreenProps } from "@/navigation/routes";
 
+/** A link can name any year, and a week in the year 9999 has days that cannot be written. */
+const FARTHEST_DAYS = 36_500;
+
 export function CalendarScreen(props: ScreenProps<"Calendar">): ReactElement {
   const today = useToday();
   const animated = !useReducedMotion();
   const scroller = useRef<ScrollView>(null);
   const [place, setPlace] = useCalendarPlace(props);
-  const date = isDay(place.date) ? place.date : today;
+  const isSane = isDay(place.date) && Math.abs(daysBetween(today, place.date)) < FARTHEST_DAYS;
+  const date = isSane ? place.date! : today;
   const isNear = date === today || date === addDays(today, 1);
   const view = CALENDAR_VIEWS.find((name) => name === place.view) ?? (isNear ? "today" : "month");
 

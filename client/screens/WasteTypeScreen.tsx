@@ -38,7 +38,7 @@ export function WasteTypeScreen({ route }: ScreenProps<"WasteType">): ReactEleme
 
 function NextCollection({ type }: { type: ShownWasteType }): ReactElement {
   const text = useText(guideText);
-  const { nextCollection } = useText(collectionText);
+  const { nextCollection, putOutBy } = useText(collectionText);
   const content = useContent();
   const next = useNextCollectionText()(type);
   const isOnCalendar = calendarTypes(content).includes(type);
@@ -55,7 +55,7 @@ function NextCollection({ type }: { type: ShownWasteType }): ReactElement {
         <AppText variant="section">{next.text}</AppText>
         {deadline && (
           <AppText variant="label" color="accent">
-            {text.putOutBy(formatTime(deadline))}
+            {putOutBy(formatTime(deadline))}
           </AppText>
         )}
       </View>

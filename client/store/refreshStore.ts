@@ -19,6 +19,9 @@ export const useRefreshStore = create<RefreshState>(() => ({
   connected: true,
 }));
 
+export const hasSucceeded = (outcome: UpdateOutcome | null): boolean =>
+  outcome?.kind === "updated" || outcome?.kind === "upToDate";
+
 export const isOffline = ({ connected, outcome }: RefreshState): boolean =>
   !connected || outcome?.kind === "unreachable";
 

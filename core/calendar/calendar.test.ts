@@ -86,7 +86,7 @@ test("short names never make two types look alike", () => {
     "燃やさない",
     "プラスチック容器",
     "プラスチック製品",
-    "空き缶・ペ…",
+    "空き缶…",
   ]);
 });
 

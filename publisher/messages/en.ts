@@ -184,7 +184,7 @@ export const en = {
   built: "Built version {version} in {path}.",
   unchanged: "Nothing changed. {path} stays at version {version}.",
   contents:
-    "{from} to {to}: {areas} areas, {wasteTypes} waste types, {items} items, {faqs} FAQs, {notices} notices.",
+    "{from} to {to}. Areas: {areas}, waste types: {wasteTypes}, items: {items}, FAQs: {faqs}, notices: {notices}.",
   changesHeading: "Since the previous build:",
   changedRange: "Range: was {from} to {to}",
   changedDays: "Collection days: {count} changed in {areas} areas ({dates})",

@@ -6,6 +6,7 @@ import type { Day } from "@core/dates";
 
 import { RADIUS } from "@/constants/layout";
 import { useContent } from "@/hooks/useContent";
+import { useLargeText } from "@/hooks/useLargeText";
 import { useLanguage } from "@/hooks/useText";
 import { makeStyles } from "@/hooks/useTheme";
 import { describeDay } from "@/locales/calendar";
@@ -33,6 +34,7 @@ export const DayCard = memo(function DayCard({
 }: DayCardProps): ReactElement {
   const styles = useStyles();
   const language = useLanguage();
+  const largeText = useLargeText();
   const day = calendarDay(useContent(), date);
   const dateText = formatDay(date, language);
   const dateColor = hero ? "onHero" : dayColor(date, day.holiday);
@@ -42,7 +44,7 @@ export const DayCard = memo(function DayCard({
       <Box accessible role="heading" aria-level={2} aria-label={describeDay(day, language, name)}>
         <Box style={styles.titles}>
           <AppText
-            variant={hero ? "tabTitle" : "section"}
+            variant={hero && !largeText ? "tabTitle" : "section"}
             color={name && !hero ? "text" : dateColor}
           >
             {name ?? dateText}

@@ -1,5 +1,5 @@
 import { Fragment, memo, type ReactElement, type ReactNode } from "react";
-import { Keyboard, View } from "react-native";
+import { Keyboard, StyleSheet, View } from "react-native";
 
 import { typeIdsOf } from "@core/content/itemTypes";
 import { localize } from "@core/content/localize";
@@ -11,7 +11,6 @@ import { useAppNavigation } from "@/hooks/useAppNavigation";
 import { useWasteTypes } from "@/hooks/useContent";
 import { useNextCollectionText } from "@/hooks/useNextCollectionText";
 import { useLanguage, useText } from "@/hooks/useText";
-import { makeStyles } from "@/hooks/useTheme";
 import { dictionaryText } from "@/locales/dictionary";
 
 import { AppText } from "../AppText";
@@ -31,7 +30,6 @@ interface ItemCardProps {
 
 /** An item with its bins and a one-line note. The star is beside the link, not inside it. */
 export const ItemCard = memo(function ItemCard({ item, hit, onOpen }: ItemCardProps): ReactElement {
-  const styles = useStyles();
   const text = useText(dictionaryText);
   const navigation = useAppNavigation();
   const { name, instructions } = localize(item, useLanguage());
@@ -98,8 +96,8 @@ function matchedOtherName(hit: DictionaryHit, shownName: string): string | undef
   return item.name;
 }
 
-const useStyles = makeStyles(() => ({
+const styles = StyleSheet.create({
   card: { flexDirection: "row", alignItems: "center", marginTop: 8, padding: 0, paddingRight: 6 },
   link: { flex: 1, gap: 6, paddingLeft: 16, paddingVertical: 12 },
   types: { flexDirection: "row", flexWrap: "wrap", alignItems: "center", gap: 6 },
-}));
+});

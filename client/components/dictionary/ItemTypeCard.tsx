@@ -25,7 +25,7 @@ interface ItemTypeCardProps {
 /** One of an item's bins: when it next goes out, or how to apply when it has no day. */
 export function ItemTypeCard({ type }: ItemTypeCardProps): ReactElement {
   const text = useText(dictionaryText);
-  const { nextCollection } = useText(collectionText);
+  const { nextCollection, putOutBy } = useText(collectionText);
   const navigation = useAppNavigation();
   const content = useContent();
   const next = useNextCollectionText()(type);
@@ -45,7 +45,7 @@ export function ItemTypeCard({ type }: ItemTypeCardProps): ReactElement {
         </AppText>
         {next.dated && !!deadline && (
           <AppText variant="note" color="secondary">
-            {text.deadline(formatTime(deadline))}
+            {putOutBy(formatTime(deadline))}
           </AppText>
         )}
       </View>

@@ -10,6 +10,7 @@ import { Menu, MenuRow } from "@/components/Menu";
 import { Section } from "@/components/Section";
 import { useContent } from "@/hooks/useContent";
 import { useText } from "@/hooks/useText";
+import { collectionText } from "@/locales/collection";
 import { settingsText } from "@/locales/settings";
 import { canOpenExactAlarmSettings, openExactAlarmSettings } from "@/store/alertsStore";
 import type { UserSettings } from "@/store/records";
@@ -54,6 +55,7 @@ export function AlertsSection({ settings }: { settings: UserSettings }): ReactEl
 
 function DeadlineWarning({ settings }: { settings: UserSettings }): ReactElement | null {
   const text = useText(settingsText);
+  const { listSeparator } = useText(collectionText);
   const content = useContent();
   const late = useMemo(() => {
     const delay = Platform.OS === "android" ? ANDROID_DELAY_MINUTES : 0;
@@ -65,7 +67,7 @@ function DeadlineWarning({ settings }: { settings: UserSettings }): ReactElement
       <Banner
         testID="deadline-warning"
         text={text.late[late.kind](formatTime(late.deadline))}
-        detail={late.typeNames.join(text.listSeparator)}
+        detail={late.typeNames.join(listSeparator)}
       />
     </View>
   );

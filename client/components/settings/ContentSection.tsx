@@ -12,7 +12,7 @@ import { useContent } from "@/hooks/useContent";
 import { useLanguage, useText } from "@/hooks/useText";
 import { settingsText } from "@/locales/settings";
 import { describeOutcome } from "@/locales/updates";
-import { refreshContent, useRefreshStore } from "@/store/refreshStore";
+import { hasSucceeded, refreshContent, useRefreshStore } from "@/store/refreshStore";
 
 export function ContentSection(): ReactElement {
   const text = useText(settingsText);
@@ -21,7 +21,7 @@ export function ContentSection(): ReactElement {
   const { activity, outcome } = useRefreshStore();
   const { day, time } = wallClockAt(Date.parse(generatedAt), city?.utcOffsetMinutes);
   const busy = activity !== "idle";
-  const fine = busy || outcome?.kind === "updated" || outcome?.kind === "upToDate";
+  const fine = busy || hasSucceeded(outcome);
 
   return (
     <Section title={text.content}>
