@@ -1,3 +1,4 @@
+import { makePackage, weeklyRows } from "../test-support/packages";
 import { expect, samplePackage, test } from "./test-support/app";
 
 /** Runs in the page: notes what each change of the page left on it. */
@@ -39,3 +40,42 @@ test("a link opens its own screen, with no flash of today", async ({ app, page }
   await expect(page.getByTestId("selected-day")).toContainText("Feb 4");
   expect((await changesOf(page)).flatMap(({ cards }) => cards)).toEqual([]);
 });
+
+const SPARE = "gomi-calendar.launch";
+const readSpare = (page) => page.evaluate((key) => localStorage.getItem(key), SPARE);
+const writeSpare = (page, text) =>
+  page.evaluate(([key, value]) => localStorage.setItem(key, value), [SPARE, text]);
+
+test("a spare that missed an update gives way to the stored package, offline", async ({
+  app,
+  page,
+}) => {
+  await app.setUp();
+  const old = await readSpare(page);
+  app.publish(
+    makePackage({ version: 2, collectionDays: weeklyRows("north-1", { 3: ["burnable"] }) }),
+  );
+  await app.open();
+  await expect(page.getByTestId("today-card")).toContainText("Burnable");
+  const current = await readSpare(page);
+  await writeSpare(page, old);
+  await app.goOffline();
+  await app.open();
+  await expect(page.getByTestId("today-card")).toContainText("Burnable");
+  expect(await readSpare(page)).toBe(current);
+});
+
+for (const [fault, damage] of [
+  ["is cut short", (text) => text.slice(0, 50)],
+  ["is another area's", (text) => text.replaceAll("north-1", "south-1")],
+  ["has another format", (text) => text.replace('"format":1', '"format":0')],
+]) {
+  test(`a spare that ${fault} is never shown`, async ({ app, page }) => {
+    await app.setUp();
+    await writeSpare(page, damage((await readSpare(page)).replaceAll("Cans", "Wrong")));
+    await page.addInitScript(recordChanges);
+    await app.open();
+    await expect(page.getByTestId("today-card")).toContainText("Cans");
+    expect(JSON.stringify(await changesOf(page))).not.toContain("Wrong");
+  });
+}

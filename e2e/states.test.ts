@@ -26,6 +26,7 @@ async function hold(page, urls) {
 
 /** Runs in the page: leaves the area's file readable, but with nothing that Home can draw. */
 async function damageAreaFile() {
+  localStorage.removeItem("gomi-calendar.launch");
   const result = (request) =>
     new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
   const database = await result(indexedDB.open("gomi-calendar"));

@@ -2,7 +2,8 @@ import { create } from "zustand";
 
 import type { AreaContent } from "@core/content/areaContent";
 
-import { storedContentService } from "@/services/content/storedContentService";
+import { launchCopy } from "@/services/content/launchCopy";
+import { storedContentService, type Stored } from "@/services/content/storedContentService";
 import { oneAtATime } from "@/services/oneAtATime";
 
 import { useRecordsStore } from "./recordsStore";
@@ -33,6 +34,9 @@ export const savedAreaId = (): string | null => useRecordsStore.getState().setti
 export function loadContent(): Promise<void> {
   return inTurn(async () => {
     const areaId = savedAreaId();
+    const spare = !useContentStore.getState().loaded && launchCopy.read(areaId);
+    if (spare) show(areaId, spare);
+
     const stored = await storedContentService.loadArea(areaId).catch(() => null);
     const shown = useContentStore.getState();
     // What is on screen outlives a storage fault, but never stands in for another area.
@@ -41,12 +45,17 @@ export function loadContent(): Promise<void> {
       shown.areaId === areaId &&
       (!stored || stored.copyName === shown.copyName);
     if (stillRight) return;
-    useContentStore.setState({
-      loaded: true,
-      areaId,
-      content: stored?.data ?? null,
-      copyName: stored?.copyName ?? null,
-    });
+    show(areaId, stored);
+    launchCopy.write(areaId, stored);
+  });
+}
+
+function show(areaId: string | null, stored: Stored<AreaContent> | null): void {
+  useContentStore.setState({
+    loaded: true,
+    areaId,
+    content: stored?.data ?? null,
+    copyName: stored?.copyName ?? null,
   });
 }
 

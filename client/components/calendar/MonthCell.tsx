@@ -107,7 +107,6 @@ const Marks = memo(function Marks({
 const useStyles = makeStyles((colors) => ({
   cell: {
     flex: 1,
-    alignItems: "center",
     gap: 1,
     minHeight: 60,
     paddingVertical: 2,
@@ -117,7 +116,13 @@ const useStyles = makeStyles((colors) => ({
   marked: { position: "relative" },
   picked: { backgroundColor: colors.accentTint },
   selected: { boxShadow: `inset 0 0 0 2px ${colors.accent}` },
-  number: { ...textSize(15, 26), minWidth: 26, fontWeight: "700", textAlign: "center" },
+  number: {
+    ...textSize(15, 26),
+    alignSelf: "center",
+    minWidth: 26,
+    fontWeight: "700",
+    textAlign: "center",
+  },
   faint: { fontWeight: "400" },
   today: { overflow: "hidden", borderRadius: 13, backgroundColor: colors.hero },
   dots: {
@@ -125,11 +130,9 @@ const useStyles = makeStyles((colors) => ({
     flexWrap: "wrap",
     justifyContent: "center",
     gap: 1,
-    maxWidth: "100%",
   },
   names: {
     ...textSize(10, 13),
-    maxWidth: "100%",
     color: colors.secondary,
     fontWeight: "600",
     textAlign: "center",

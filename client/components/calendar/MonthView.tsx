@@ -1,4 +1,4 @@
-import { memo, useMemo, useState, type ReactElement } from "react";
+import { memo, useDeferredValue, useMemo, useState, type ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
 import { isPublished } from "@core/calendar/calendarDay";
@@ -36,6 +36,9 @@ export function MonthView({ selected, onSelect }: MonthViewProps): ReactElement 
   const [pickedId, setPickedId] = useState<string | null>(null);
   const types = useMemo(() => datedTypes(content), [content]);
   const names = useMemo(() => shortNames(types), [types]);
+  // The grid is what was asked for, so what stands below it waits a frame for a new month.
+  const drawn = useDeferredValue<Day | null>(selected, null);
+  const cardDate = drawn && monthOf(drawn) === monthOf(selected) ? selected : drawn;
 
   const weeks = monthGrid(monthOf(selected));
   const picked = types.find(({ id }) => id === pickedId);
@@ -43,13 +46,7 @@ export function MonthView({ selected, onSelect }: MonthViewProps): ReactElement 
   return (
     <>
       <Card style={styles.grid}>
-        <Box aria-hidden style={styles.week}>
-          {weekFrom(periodStart("week", today)).map((date) => (
-            <AppText key={date} variant="tiny" color={dayColor(date)} style={styles.weekday}>
-              {formatDay(date, language, "weekday")}
-            </AppText>
-          ))}
-        </Box>
+        <Weekdays today={today} />
         {weeks.map((week, row) => (
           <Box key={row} style={styles.week}>
             {week.map((date, column) =>
@@ -72,12 +69,25 @@ export function MonthView({ selected, onSelect }: MonthViewProps): ReactElement 
           </Box>
         ))}
       </Card>
-      <Legend types={types} pickedId={pickedId} onPick={setPickedId} />
+      {cardDate && <Legend types={types} pickedId={pickedId} onPick={setPickedId} />}
       {picked && <PickedType type={picked} dates={weeks.flat().filter((date) => date !== null)} />}
-      <DayCard testID="selected-day" date={selected} />
+      {cardDate && <DayCard testID="selected-day" date={cardDate} />}
     </>
   );
 }
+
+const Weekdays = memo(function Weekdays({ today }: { today: Day }): ReactElement {
+  const language = useLanguage();
+  return (
+    <Box aria-hidden style={styles.week}>
+      {weekFrom(periodStart("week", today)).map((date) => (
+        <AppText key={date} variant="tiny" color={dayColor(date)} style={styles.weekday}>
+          {formatDay(date, language, "weekday")}
+        </AppText>
+      ))}
+    </Box>
+  );
+});
 
 /** Which of the month's dates have the type that was picked in the legend. */
 function PickedType({ type, dates }: { type: ShownWasteType; dates: Day[] }): ReactElement {

@@ -2,7 +2,7 @@ import { fileService } from "../fileService";
 import { fileOf, type Copy } from "./copies";
 
 /** Raise this when a part's shape changes. Older files are then rebuilt from the package. */
-const PART_FORMAT = 1;
+export const PART_FORMAT = 1;
 
 /** Says what a derived file was made from. A file with any other stamp is not used. */
 const stampOf = (copy: Copy, part: string, areaId: string | null): string =>
