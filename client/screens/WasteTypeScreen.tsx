@@ -37,7 +37,6 @@ export function WasteTypeScreen({ route }: ScreenProps<"WasteType">): ReactEleme
 }
 
 function NextCollection({ type }: { type: ShownWasteType }): ReactElement {
-  const text = useText(guideText);
   const { nextCollection, putOutBy } = useText(collectionText);
   const content = useContent();
   const next = useNextCollectionText()(type);
