@@ -7,6 +7,7 @@ import { useColors } from "@/hooks/useTheme";
 
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
+import { filled } from "./paint";
 import { Touchable, type TouchableProps } from "./Touchable";
 
 interface ButtonProps extends TouchableProps {
@@ -35,11 +36,7 @@ export function Button({
   const colors = useColors();
   const { fill, ink } = KINDS[kind];
   return (
-    <Touchable
-      aria-busy={busy}
-      style={[styles.button, { backgroundColor: colors[fill] }, style]}
-      {...rest}
-    >
+    <Touchable aria-busy={busy} style={[styles.button, filled(colors[fill]), style]} {...rest}>
       {busy ? (
         <ActivityIndicator aria-hidden color={colors[ink]} />
       ) : (

@@ -1,11 +1,11 @@
 import type { ReactElement, ReactNode } from "react";
-import { ScrollView } from "react-native";
 
 import { GUTTER, MIN_TARGET, RADIUS } from "@/constants/layout";
 import { makeStyles } from "@/hooks/useTheme";
 
 import { AppText } from "./AppText";
 import { Box } from "./elements";
+import { Strip } from "./Strip";
 import { toggleProps } from "./toggleProps";
 import { Touchable, type TouchableProps } from "./Touchable";
 import { TypeDot } from "./TypeDot";
@@ -41,15 +41,9 @@ export function Chip({ label, selected, dotColor, ...rest }: ChipProps): ReactEl
 export function ChipStrip({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();
   return (
-    <ScrollView
-      horizontal
-      showsHorizontalScrollIndicator={false}
-      keyboardShouldPersistTaps="handled"
-      style={styles.strip}
-      contentContainerStyle={styles.stripContent}
-    >
+    <Strip style={styles.strip} contentContainerStyle={styles.stripContent}>
       {children}
-    </ScrollView>
+    </Strip>
   );
 }
 

@@ -3,6 +3,8 @@
 import type { CSSProperties, HTMLAttributes, ReactElement } from "react";
 import { StyleSheet } from "react-native";
 
+import { linkTarget } from "@core/text/link";
+
 import type { BoxProps, PressAreaProps, WordsProps } from "./elements.types";
 
 /** In a browser, calling `StyleSheet` turns styles into class names and an inline style. */
@@ -33,9 +35,7 @@ export function Words({
   const kind = `words${selectable ? " selectable" : ""}${clamp ? " clamped" : ""}`;
   const shared = attributes(kind, [style, clamp], rest);
   if (!link) return <span {...shared} />;
-  // A new tab for `tel:` would stay behind, empty.
-  const target = link.href.startsWith("http") ? "_blank" : undefined;
-  return <a href={link.href} target={target} rel="noreferrer" {...shared} />;
+  return <a href={link.href} target={linkTarget(link.href)} rel="noreferrer" {...shared} />;
 }
 
 export function PressArea({ onPress, disabled, ...rest }: PressAreaProps): ReactElement {

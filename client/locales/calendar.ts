@@ -1,6 +1,6 @@
-import { formatDay } from "@core/calendar/format";
 import type { CalendarDay } from "@core/calendar/calendarDay";
-import type { WasteType } from "@core/content/types";
+import { datedName } from "@core/calendar/collections";
+import { formatDay } from "@core/calendar/format";
 import type { Catalogue, Language } from "@core/language";
 
 import { collectionText } from "./collection";
@@ -56,15 +56,10 @@ export function emptyDayText({ published }: CalendarDay, language: Language): st
   return collectionText[language][published ? "noCollection" : "unpublished"];
 }
 
-/** A type's name where it stands on a date, which for some types holds only with a booking. */
-export function datedName({ name, pickup }: WasteType, language: Language): string {
-  return pickup === "onRequest" ? `${name} (${collectionText[language].byBooking})` : name;
-}
-
 /** A day as one sentence, for screen readers. */
 export function describeDay(day: CalendarDay, language: Language, lead?: string): string {
   const text = calendarText[language];
-  const types = day.types.map((type) => datedName(type, language));
+  const types = day.types.map((type) => datedName(type, collectionText[language]));
   return text.sentence([
     ...(lead ? [lead] : []),
     formatDay(day.date, language, "spoken"),

@@ -3,12 +3,10 @@ import type { ReactElement } from "react";
 import { localize } from "@core/content/localize";
 
 import { AreaList } from "@/components/area/AreaList";
-import { LoadingState } from "@/components/EmptyState";
 import { GoneScreen } from "@/components/GoneScreen";
 import { DetailHeader } from "@/components/Header";
-import { NoContent } from "@/components/NoContent";
+import { PendingScreen } from "@/components/PendingScreen";
 import { Column, Screen } from "@/components/Screen";
-import { ScrollScreen } from "@/components/ScrollScreen";
 import { useCityAreas } from "@/hooks/useCityAreas";
 import { useLanguage, useText } from "@/hooks/useText";
 import { areaText } from "@/locales/area";
@@ -20,13 +18,7 @@ export function AreasScreen({ route }: ScreenProps<"Areas">): ReactElement {
   const { screens } = useText(commonText);
   const language = useLanguage();
   const cityAreas = useCityAreas();
-  if (!cityAreas)
-    return (
-      <ScrollScreen>
-        <DetailHeader title={screens.Areas} />
-        {cityAreas === null ? <NoContent /> : <LoadingState />}
-      </ScrollScreen>
-    );
+  if (!cityAreas) return <PendingScreen title={screens.Areas} lost={cityAreas === null} />;
 
   const district = cityAreas.districts.find(({ name }) => name === (route.params?.district ?? ""));
   if (!district) return <GoneScreen title={screens.Areas} />;

@@ -16,13 +16,15 @@ import { CALENDAR_VIEWS, type CalendarView, type ScreenProps } from "@/navigatio
 /** A link can name any year, and a week in the year 9999 has days that cannot be written. */
 const FARTHEST_DAYS = 36_500;
 
+const isWithinReach = (date: unknown, today: Day): date is Day =>
+  isDay(date) && Math.abs(daysBetween(today, date)) < FARTHEST_DAYS;
+
 export function CalendarScreen(props: ScreenProps<"Calendar">): ReactElement {
   const today = useToday();
   const animated = !useReducedMotion();
   const scroller = useRef<ScrollView>(null);
   const [place, setPlace] = useCalendarPlace(props);
-  const isSane = isDay(place.date) && Math.abs(daysBetween(today, place.date)) < FARTHEST_DAYS;
-  const date = isSane ? place.date! : today;
+  const date = isWithinReach(place.date, today) ? place.date : today;
   const isNear = date === today || date === addDays(today, 1);
   const view = CALENDAR_VIEWS.find((name) => name === place.view) ?? (isNear ? "today" : "month");
 

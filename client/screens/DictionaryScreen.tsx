@@ -2,9 +2,9 @@ import { useMemo, useRef, useState, type ReactElement } from "react";
 
 import { goesIn } from "@core/content/itemTypes";
 
+import { ChipFilter } from "@/components/ChipFilter";
 import { BrowseList } from "@/components/dictionary/BrowseList";
 import { SearchResults } from "@/components/dictionary/SearchResults";
-import { TypeFilter } from "@/components/dictionary/TypeFilter";
 import { LoadingState } from "@/components/EmptyState";
 import { TabHeader } from "@/components/Header";
 import { NoContent } from "@/components/NoContent";
@@ -95,7 +95,16 @@ function Dictionary({ linkedQuery }: { linkedQuery: string }): ReactElement {
           onSubmit={() => rememberSearch(typed.current.trim())}
         />
         {usedTypes.length > 1 && (
-          <TypeFilter types={usedTypes} selectedId={wasteTypeId} onSelect={setChosenTypeId} />
+          <ChipFilter
+            choices={usedTypes.map(({ id, name, colorHex }) => ({
+              value: id,
+              label: name,
+              dotColor: colorHex,
+              testID: `filter-${id}`,
+            }))}
+            selected={wasteTypeId}
+            onSelect={setChosenTypeId}
+          />
         )}
         {items === null && <NoContent />}
       </Column>

@@ -3,15 +3,16 @@ import { useMemo, useState, type ReactElement } from "react";
 import type { Faq } from "@core/content/types";
 import { buildFaqIndex } from "@core/search/faq";
 
+import { ChipFilter } from "@/components/ChipFilter";
 import { EmptyState, LoadingState } from "@/components/EmptyState";
-import { CategoryChips } from "@/components/faq/CategoryChips";
+import { categoryName } from "@/components/faq/categoryName";
 import { CityContact } from "@/components/faq/CityContact";
 import { DictionaryMatch } from "@/components/faq/DictionaryMatch";
 import { FaqList } from "@/components/faq/FaqList";
 import { FaqResults } from "@/components/faq/FaqResults";
 import { browsingRows, groupFaqs } from "@/components/faq/faqRows";
 import { DetailHeader } from "@/components/Header";
-import { NoContent } from "@/components/NoContent";
+import { PendingScreen } from "@/components/PendingScreen";
 import { Column, Screen } from "@/components/Screen";
 import { ScrollScreen } from "@/components/ScrollScreen";
 import { SearchField } from "@/components/SearchField";
@@ -19,7 +20,7 @@ import { useBuiltInSlices } from "@/hooks/useBuiltInSlices";
 import { useDebouncedQuery } from "@/hooks/useDebouncedQuery";
 import { useFaqLink, type FaqLink } from "@/hooks/useFaqLink";
 import { usePart } from "@/hooks/usePart";
-import { useText } from "@/hooks/useText";
+import { useLanguage, useText } from "@/hooks/useText";
 import { commonText } from "@/locales/common";
 import { faqText } from "@/locales/faq";
 import type { ScreenProps } from "@/navigation/routes";
@@ -29,18 +30,16 @@ export function FaqScreen(props: ScreenProps<"Faq">): ReactElement {
   const { screens } = useText(commonText);
   const faqs = usePart("faqs");
   const { link, setLink, arrivals } = useFaqLink(props);
-  if (faqs?.length) return <Questions key={arrivals} faqs={faqs} link={link} setLink={setLink} />;
+  if (!faqs) return <PendingScreen title={screens.Faq} lost={faqs === null} />;
+  if (faqs.length > 0)
+    return <Questions key={arrivals} faqs={faqs} link={link} setLink={setLink} />;
   return (
     <ScrollScreen>
       <DetailHeader title={screens.Faq} />
-      {faqs === undefined && <LoadingState />}
-      {faqs === null && <NoContent />}
-      {faqs && link.q && <DictionaryMatch query={link.q} />}
-      {faqs && (
-        <EmptyState icon="help-circle" title={text.noFaqs} hint={text.noFaqsHint}>
-          <CityContact />
-        </EmptyState>
-      )}
+      {!!link.q && <DictionaryMatch query={link.q} />}
+      <EmptyState icon="help-circle" title={text.noFaqs} hint={text.noFaqsHint}>
+        <CityContact />
+      </EmptyState>
     </ScrollScreen>
   );
 }
@@ -54,6 +53,7 @@ interface QuestionsProps {
 function Questions({ faqs, link, setLink }: QuestionsProps): ReactElement {
   const text = useText(faqText);
   const { screens } = useText(commonText);
+  const language = useLanguage();
   const [arrival] = useState(link);
   const [query, onTyped] = useDebouncedQuery(arrival.q);
   const [chosenCategory, setCategory] = useState<string>();
@@ -87,7 +87,14 @@ function Questions({ faqs, link, setLink }: QuestionsProps): ReactElement {
           onTyped={onTyped}
         />
         {groups.length > 1 && (
-          <CategoryChips groups={groups} selected={category} onSelect={setCategory} />
+          <ChipFilter
+            choices={groups.map((group) => ({
+              value: group.category,
+              label: categoryName(group, language),
+            }))}
+            selected={category}
+            onSelect={setCategory}
+          />
         )}
       </Column>
       {!query && <FaqList key={listKey} rows={rows} {...list} />}

@@ -1,5 +1,6 @@
 import type { ReactElement } from "react";
 
+import { isScheduled } from "@core/calendar/collections";
 import { typeIdsOf } from "@core/content/itemTypes";
 import { localize } from "@core/content/localize";
 import type { Item } from "@core/content/types";
@@ -7,11 +8,10 @@ import type { Item } from "@core/content/types";
 import { AppText } from "@/components/AppText";
 import { Banner } from "@/components/Banner";
 import { FavoriteStar } from "@/components/dictionary/FavoriteStar";
-import { isOffSchedule, ItemTypeCard } from "@/components/dictionary/ItemTypeCard";
-import { LoadingState } from "@/components/EmptyState";
+import { ItemTypeCard } from "@/components/dictionary/ItemTypeCard";
 import { GoneScreen } from "@/components/GoneScreen";
 import { DetailHeader } from "@/components/Header";
-import { NoContent } from "@/components/NoContent";
+import { PendingScreen } from "@/components/PendingScreen";
 import { Prose } from "@/components/Prose";
 import { ScrollScreen } from "@/components/ScrollScreen";
 import { Section } from "@/components/Section";
@@ -29,13 +29,7 @@ const MAX_ALIASES = 8;
 export function ItemScreen({ route }: ScreenProps<"Item">): ReactElement {
   const { screens } = useText(commonText);
   const items = usePart("items");
-  if (!items)
-    return (
-      <ScrollScreen>
-        <DetailHeader title={screens.Item} />
-        {items === null ? <NoContent /> : <LoadingState />}
-      </ScrollScreen>
-    );
+  if (!items) return <PendingScreen title={screens.Item} lost={items === null} />;
   const item = items.find(({ id }) => id === route.params?.itemId);
   return item ? <ItemDetail original={item} /> : <GoneScreen title={screens.Item} />;
 }
@@ -47,7 +41,7 @@ function ItemDetail({ original }: { original: Item }): ReactElement {
   const types = useWasteTypes(typeIdsOf(item));
   const [usualType] = types;
   // An item with no words of its own goes out like the rest of its type.
-  const typeHowTo = usualType && !isOffSchedule(usualType) ? usualType.howToPutOut : "";
+  const typeHowTo = usualType && isScheduled(usualType) ? usualType.howToPutOut : "";
 
   return (
     <ScrollScreen>

@@ -1,3 +1,5 @@
+import { linkTarget } from "@core/text/link";
+
 import type { DeviceService } from "./deviceService.types";
 
 const DEFAULT_FONT_PX = 16;
@@ -22,7 +24,6 @@ export const deviceService: DeviceService = {
     return () => listening.abort();
   },
   async open(url) {
-    // A new tab for `tel:` or `webcal:` would stay behind, empty.
-    window.open(url, url.startsWith("http") ? "_blank" : "_self", "noopener");
+    window.open(url, linkTarget(url), "noopener");
   },
 };

@@ -12,6 +12,8 @@ export interface CalendarDay {
   holiday: boolean;
   /** Whether a note other than a holiday's name explains the day. */
   explained: boolean;
+  /** Explained, and with no collection: a break such as the year end. */
+  paused: boolean;
   /** The schedule-change notices that name this date. */
   changes: Notice[];
 }
@@ -27,13 +29,17 @@ export function typesOn(content: AreaContent, date: Day): ShownWasteType[] {
 
 export function calendarDay(content: AreaContent, date: Day): CalendarDay {
   const notes = content.dayNotes.filter((note) => note.date === date);
+  const published = isPublished(content, date);
+  const types = typesOn(content, date);
+  const explained = notes.some((note) => !note.holiday && note.text);
   return {
     date,
-    published: isPublished(content, date),
-    types: typesOn(content, date),
+    published,
+    types,
     notes: [...new Set(notes.map((note) => note.text).filter(Boolean))],
     holiday: notes.some((note) => note.holiday),
-    explained: notes.some((note) => !note.holiday && note.text),
+    explained,
+    paused: published && explained && types.length === 0,
     changes: content.notices.filter(
       (notice) => notice.category === "scheduleChange" && notice.affectedDates?.includes(date),
     ),

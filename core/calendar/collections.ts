@@ -9,6 +9,16 @@ export type NextCollection =
   | { kind: "date"; date: Day; byBooking: boolean }
   | { kind: "onRequest" | "notCollected" | "unpublished" };
 
+/** Whether a type goes out on its day with nothing to arrange first. */
+export function isScheduled({ pickup = "scheduled" }: WasteType): boolean {
+  return pickup === "scheduled";
+}
+
+/** A type's name where it stands on a date, which for some types holds only with a booking. */
+export function datedName({ name, pickup }: WasteType, words: { byBooking: string }): string {
+  return pickup === "onRequest" ? `${name} (${words.byBooking})` : name;
+}
+
 /** The types that have a date in this area. */
 export function datedTypes(content: AreaContent): ShownWasteType[] {
   const ids = new Set(Object.values(content.schedule ?? {}).flat());
@@ -18,9 +28,7 @@ export function datedTypes(content: AreaContent): ShownWasteType[] {
 /** The types that have a deadline, a next date and an alert switch. */
 export function calendarTypes(content: AreaContent): ShownWasteType[] {
   const dated = datedTypes(content);
-  return content.wasteTypes.filter(
-    (type) => (type.pickup ?? "scheduled") === "scheduled" || dated.includes(type),
-  );
+  return content.wasteTypes.filter((type) => isScheduled(type) || dated.includes(type));
 }
 
 export function deadlineOf(content: AreaContent, type: WasteType): Time | null {

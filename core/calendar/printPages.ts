@@ -2,7 +2,7 @@ import type { AreaContent, ShownWasteType } from "../content/areaContent";
 import { dayParts, firstDayOf, weekdayOf, type Day, type Month } from "../dates";
 import type { Language } from "../language";
 import { calendarDay } from "./calendarDay";
-import { datedTypes, deadlineOf } from "./collections";
+import { datedName, datedTypes, deadlineOf } from "./collections";
 import { formatDay, formatTime } from "./format";
 import { monthGrid, periodStart, weekFrom } from "./periods";
 import { fitPage, LINE_HEIGHT, REMARK_SCALE, type CellText } from "./printFit";
@@ -54,19 +54,20 @@ export function printPages(
     return { type, details: details.filter(Boolean).join(" · ") };
   });
 
-  const nameOf = ({ name, pickup }: ShownWasteType): string =>
-    pickup === "onRequest" ? `${name} (${words.byBooking})` : name;
+  const nameOf = (type: ShownWasteType): string => datedName(type, words);
   const label = (type: ShownWasteType): string =>
     `<i style="background:${escape(type.colorHex)}"></i>${escape(nameOf(type))}`;
 
   function cell(date: Day | null): CellText & { html: string } {
     if (!date) return { types: [], remarks: [], html: `<td class="blank"></td>` };
-    const { published, types, notes, holiday, explained, changes } = calendarDay(content, date);
+    const { published, types, notes, holiday, explained, paused, changes } = calendarDay(
+      content,
+      date,
+    );
     const tone =
       holiday || weekdayOf(date) === 0 ? "restday" : weekdayOf(date) === 6 ? "saturday" : "";
-    const isPaused = published && explained && types.length === 0;
     const remarks = [
-      ...(isPaused ? [words.noCollection] : []),
+      ...(paused ? [words.noCollection] : []),
       ...notes,
       // A note already says what the notice would, and a cell has little room.
       ...(explained ? [] : changes.map((notice) => `※ ${notice.title}`)),

@@ -4,3 +4,6 @@ import type { TextRange } from "../search/textRange";
 export interface Link extends TextRange {
   href: string;
 }
+
+/** Where a browser opens an address. A new tab for `tel:` or `webcal:` would stay behind, empty. */
+export const linkTarget = (href: string): string => (href.startsWith("http") ? "_blank" : "_self");

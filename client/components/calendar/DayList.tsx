@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from "react";
 
 import { calendarDay } from "@core/calendar/calendarDay";
+import { datedName } from "@core/calendar/collections";
 import { formatDay } from "@core/calendar/format";
 import { dayParts, type Day } from "@core/dates";
 
@@ -9,7 +10,8 @@ import { useLargeText } from "@/hooks/useLargeText";
 import { useLanguage, useText } from "@/hooks/useText";
 import { makeStyles } from "@/hooks/useTheme";
 import { useToday } from "@/hooks/useWallClock";
-import { calendarText, datedName, describeDay, emptyDayText } from "@/locales/calendar";
+import { calendarText, describeDay, emptyDayText } from "@/locales/calendar";
+import { collectionText } from "@/locales/collection";
 
 import { AppText } from "../AppText";
 import { Card } from "../Card";
@@ -49,6 +51,7 @@ function DayRow({
 }): ReactElement {
   const styles = useStyles();
   const text = useText(calendarText);
+  const words = useText(collectionText);
   const language = useLanguage();
   const stacked = useLargeText();
   const isToday = useToday() === date;
@@ -79,7 +82,7 @@ function DayRow({
         </Box>
         <Box style={[styles.summary, !stacked && styles.besideDate]}>
           {day.types.map((type) => (
-            <TypeChip key={type.id} type={{ ...type, name: datedName(type, language) }} />
+            <TypeChip key={type.id} type={{ ...type, name: datedName(type, words) }} />
           ))}
           {day.types.length === 0 && (
             <AppText variant="note" color="secondary">

@@ -40,8 +40,7 @@ export const MonthCell = memo(function MonthCell(props: MonthCellProps): ReactEl
     pickup === "onRequest" ? `${shortNames.get(id)}\n${text.cellBooking}` : shortNames.get(id),
   );
   const lines = names.length > 2 ? [names[0], `+${names.length - 1}`] : names;
-  const isPaused = day.published && day.explained && day.types.length === 0;
-  const isMarked = day.changes.length > 0 || (day.explained && !isPaused);
+  const isMarked = day.changes.length > 0 || (day.explained && !day.paused);
   const numberColor = isToday
     ? "onHero"
     : day.published
@@ -74,7 +73,7 @@ export const MonthCell = memo(function MonthCell(props: MonthCellProps): ReactEl
       </Words>
       <Marks
         colors={types.map((type) => type.colorHex).join()}
-        label={isPaused ? text.cellPaused : lines.join("\n")}
+        label={day.paused ? text.cellPaused : lines.join("\n")}
       />
       {isMarked && <Words style={styles.mark}>!</Words>}
     </Touchable>

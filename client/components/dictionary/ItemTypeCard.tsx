@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import { StyleSheet, View } from "react-native";
 
-import { deadlineOf } from "@core/calendar/collections";
+import { deadlineOf, isScheduled } from "@core/calendar/collections";
 import { formatTime } from "@core/calendar/format";
 import type { ShownWasteType } from "@core/content/areaContent";
 
@@ -49,7 +49,7 @@ export function ItemTypeCard({ type }: ItemTypeCardProps): ReactElement {
           </AppText>
         )}
       </View>
-      {isOffSchedule(type) && !!type.howToPutOut && (
+      {!isScheduled(type) && !!type.howToPutOut && (
         <View>
           <AppText variant="label" color="secondary" heading={2}>
             {type.pickup === "onRequest" ? text.howToApply : text.whatToDo}
@@ -65,11 +65,6 @@ export function ItemTypeCard({ type }: ItemTypeCardProps): ReactElement {
       />
     </Card>
   );
-}
-
-/** Whether the resident has to arrange something, so that the card gives the type's how-to. */
-export function isOffSchedule({ pickup = "scheduled" }: ShownWasteType): boolean {
-  return pickup !== "scheduled";
 }
 
 const styles = StyleSheet.create({

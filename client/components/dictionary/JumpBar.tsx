@@ -1,5 +1,5 @@
 import type { ReactElement } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 
 import { COLUMN, MIN_TARGET, RADIUS } from "@/constants/layout";
 import { useText } from "@/hooks/useText";
@@ -7,6 +7,7 @@ import { makeStyles } from "@/hooks/useTheme";
 import { dictionaryText } from "@/locales/dictionary";
 
 import { AppText } from "../AppText";
+import { Strip } from "../Strip";
 import { Touchable } from "../Touchable";
 
 interface JumpBarProps {
@@ -20,13 +21,7 @@ export function JumpBar({ labels, onJump }: JumpBarProps): ReactElement {
   const text = useText(dictionaryText);
   return (
     <View style={styles.frame}>
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-        style={styles.track}
-        contentContainerStyle={styles.letters}
-      >
+      <Strip style={styles.track} contentContainerStyle={styles.letters}>
         {labels.map((label) => (
           <Touchable
             key={label}
@@ -39,7 +34,7 @@ export function JumpBar({ labels, onJump }: JumpBarProps): ReactElement {
             </AppText>
           </Touchable>
         ))}
-      </ScrollView>
+      </Strip>
     </View>
   );
 }

@@ -1,3 +1,4 @@
+import { inSortOrder } from "@core/content/schedules";
 import type { Faq } from "@core/content/types";
 import type { FaqHit } from "@core/search/faq";
 
@@ -13,7 +14,7 @@ export type FaqRow =
 /** Each category stands where its first question does. */
 export function groupFaqs(faqs: Faq[]): FaqGroup[] {
   const groups = new Map<string, FaqGroup>();
-  for (const faq of [...faqs].sort((a, b) => a.sortOrder - b.sortOrder)) {
+  for (const faq of inSortOrder(faqs)) {
     const group = groups.get(faq.category) ?? { category: faq.category, faqs: [] };
     groups.set(faq.category, group);
     group.faqs.push(faq);

@@ -6,6 +6,7 @@ import { wallClockAt } from "@core/clock";
 import type { Notice, NoticeCategory } from "@core/content/types";
 
 import { AppText } from "@/components/AppText";
+import { filled } from "@/components/paint";
 import type { ColorName } from "@/constants/colors";
 import { RADIUS } from "@/constants/layout";
 import { useContent } from "@/hooks/useContent";
@@ -29,7 +30,7 @@ export function NoticeByline({ notice }: { notice: Notice }): ReactElement {
   const { fill, ink } = TONES[notice.category];
   return (
     <View style={styles.byline}>
-      <View style={[styles.tag, { backgroundColor: colors[fill] }]}>
+      <View style={[styles.tag, filled(colors[fill])]}>
         <AppText variant="tag" color={ink}>
           {text.categories[notice.category]}
         </AppText>
