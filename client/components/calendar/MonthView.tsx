@@ -20,6 +20,7 @@ import { Card } from "../Card";
 import { Chip } from "../Chip";
 import { Box } from "../elements";
 import { TypeRow } from "../TypeRow";
+import { arrowKeys } from "./arrowKeys";
 import { DayCard } from "./DayCard";
 import { dayColor } from "./dayColor";
 import { MonthCell } from "./MonthCell";
@@ -45,7 +46,7 @@ export function MonthView({ selected, onSelect }: MonthViewProps): ReactElement 
 
   return (
     <>
-      <Card style={styles.grid}>
+      <Card style={styles.grid} {...arrowKeys}>
         <Weekdays today={today} />
         {weeks.map((week, row) => (
           <Box key={row} style={styles.week}>
