@@ -27,6 +27,8 @@ export function readVersionFile(text: string): number | null {
 /** Validates the text of a `package.json`. The app and the publisher accept the same packages. */
 export function* readPackage(text: string): Work<PackageResult> {
   if (exceedsSizeLimit(text)) return { ok: false, problems: [{ code: "tooLarge" }] };
+  // Parsing cannot be paused, so it gets a turn to itself.
+  yield;
   const json = parseJson(text);
   if (json === undefined) return { ok: false, problems: [{ code: "notJson" }] };
   yield;
