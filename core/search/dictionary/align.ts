@@ -1,5 +1,5 @@
 import { plainKana } from "../kana";
-import { NEVER_FIRST } from "./fold";
+import { NEVER_FIRST } from "../letters";
 
 /** How often a kanji was read in each way. Voicing is ignored, since はこ and ばこ are one reading. */
 export interface Tally {

@@ -2,8 +2,9 @@ import { localize } from "../../content/localize";
 import type { Item } from "../../content/types";
 import type { Language } from "../../language";
 import { inSteps, type Work } from "../../work";
+import { hasKanji } from "../letters";
 import { normalize } from "../normalize";
-import { commonSpelling, KANJI, wholeKey, withoutPunctuation } from "./fold";
+import { commonSpelling, wholeKey, withoutPunctuation } from "./fold";
 import { addTo, GramIndex } from "./gramIndex";
 import {
   headWords,
@@ -41,7 +42,7 @@ export function* buildDictionaryIndex(items: Item[]): Work<DictionaryIndex> {
     const naming = takeApart(item, order);
     namings.push(naming);
     const { title, bareTitle, bareReading, mayReadBrackets } = naming;
-    if (!mayReadBrackets && KANJI.test(bareTitle)) lessons.push([bareTitle, bareReading]);
+    if (!mayReadBrackets && hasKanji(bareTitle)) lessons.push([bareTitle, bareReading]);
     for (const word of katakanaWords(title)) loanwords.add(normalize(word));
   });
 
@@ -128,7 +129,7 @@ function addNames(index: DictionaryIndex, naming: Naming): void {
 /** The kana of each character of the title: the city's own where they fit, else a guess. */
 function readTitle(readings: KanjiReadings, naming: Naming): string[] {
   const { entry, bareTitle, bareReading, mayReadBrackets } = naming;
-  if (!KANJI.test(bareTitle) && bareReading.startsWith(bareTitle)) return bareTitle.split("");
+  if (!hasKanji(bareTitle) && bareReading.startsWith(bareTitle)) return bareTitle.split("");
   let best = readings.align(bareTitle, bareReading);
   if (mayReadBrackets) {
     const bareName = withoutPunctuation(entry.name);
@@ -150,12 +151,12 @@ function* addAliases(index: DictionaryIndex, entry: Entry): Work<void> {
     const text = texts[at] ?? "";
     const term = makeTerm(entry, "alias", text, text, alias);
     addTerm(index, term);
-    if (!KANJI.test(text)) {
+    if (!hasKanji(text)) {
       if (isSpaced(alias)) addPhrase(index.phrases, term, alias);
       return;
     }
     const kana = index.readings.guess(term.bare).join("");
-    if (KANJI.test(kana) || known.has(kana)) return;
+    if (hasKanji(kana) || known.has(kana)) return;
     known.add(kana);
     addTerm(index, makeTerm(entry, "variant", kana, text, alias));
   });

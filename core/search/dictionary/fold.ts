@@ -4,13 +4,6 @@ import { PLAIN_KANA, VOWEL_OF } from "../kana";
 export const START = "\u0002";
 export const END = "\u0003";
 
-export const KANJI = /[々㐀-鿿]/;
-export const JAPANESE = /[ぁ-ヿ々㐀-鿿]/;
-export const ALL_KANA = /^[ぁ-ゖー]+$/;
-
-/** No word or reading of a kanji begins with one of these. */
-export const NEVER_FIRST = "ぁぃぅぇぉっゃゅょんァィゥェォッャュョンー";
-
 const PUNCTUATION = /[\0-/:-@[-`{-¿×\u2010-\u2bff、。〈-〜・]/g;
 const RARE_SYLLABLE = /ゔ[ぁぃぇぉ]?|[ぢづ]/g;
 const COMMON_SYLLABLES: Record<string, string> = {
@@ -40,11 +33,6 @@ const KANA = Array.from({ length: 0x56 }, (_, at) => {
 });
 /** No word is longer, and a key's codes must fit in the arguments of one call. */
 const MAX_KEY_LENGTH = 1000;
-
-export function isKanji(character: string): boolean {
-  const code = character.charCodeAt(0);
-  return (code >= 0x3400 && code <= 0x9fff) || character === "々";
-}
 
 export function withoutPunctuation(normalized: string): string {
   return normalized.replace(PUNCTUATION, "");

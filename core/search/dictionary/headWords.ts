@@ -1,7 +1,8 @@
 import { plainKana } from "../kana";
+import { isKanji, NEVER_FIRST } from "../letters";
 import { normalize } from "../normalize";
 import { EVERYDAY_READINGS } from "./everydayReadings";
-import { isKanji, NEVER_FIRST, withoutPunctuation } from "./fold";
+import { withoutPunctuation } from "./fold";
 import type { Role } from "./types";
 
 /** A stretch of a title, by offsets into it once its punctuation is gone. */

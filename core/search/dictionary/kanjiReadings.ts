@@ -1,8 +1,8 @@
 import { inSteps, type Work } from "../../work";
 import { plainKana } from "../kana";
+import { hasKanji, isKanji } from "../letters";
 import { align, type Alignment, type Tally } from "./align";
 import { EVERYDAY_READINGS } from "./everydayReadings";
-import { isKanji, KANJI } from "./fold";
 
 /** A first pass shares readings out by length alone; each later one by what the last found. */
 const LEARNING_PASSES = 2;
@@ -74,7 +74,7 @@ export class KanjiReadings {
 
   /** Ways to write a text wholly in kana, likeliest first. */
   spell(text: string): string[] {
-    if (!KANJI.test(text)) return [];
+    if (!hasKanji(text)) return [];
     const everyday = text.replace(EVERYDAY_WORD, (word) => EVERYDAY_READINGS.get(word) ?? word);
     const likeliest = this.guess(everyday);
     const spellings = new Set([likeliest.join(""), this.guess(text).join("")]);
@@ -84,7 +84,7 @@ export class KanjiReadings {
         spellings.add(likeliest.map((sound, other) => (other === at ? kana : sound)).join(""));
       }
     });
-    return [...spellings].filter((spelling) => !KANJI.test(spelling));
+    return [...spellings].filter((spelling) => !hasKanji(spelling));
   }
 
   private meet(kanji: string): KnownKanji {

@@ -1,5 +1,6 @@
 import { plainKana } from "../kana";
-import { END, isKanji, START, wholeKey, withoutPunctuation } from "./fold";
+import { isKanji } from "../letters";
+import { END, START, wholeKey, withoutPunctuation } from "./fold";
 import { withCounterparts } from "./kinds";
 import type { DictionaryIndex, Term } from "./types";
 

@@ -1,5 +1,6 @@
+import { hasJapanese, isAllKana, isKanji } from "../letters";
 import { type Findings, TIER } from "./findings";
-import { ALL_KANA, isKanji, JAPANESE, soundKey, withoutPunctuation } from "./fold";
+import { soundKey, withoutPunctuation } from "./fold";
 import { materialFit, materialsIn } from "./materials";
 import { makeProbe, overlap, type Probe, type StandIn } from "./overlap";
 import { STAND_INS } from "./synonyms";
@@ -21,9 +22,9 @@ const KANJI_WORD = /([々㐀-鿿]+)[ぁ-ゖ]?/g;
 /** Items that share words with a text the city never listed: 応接用ソファ is a ソファー. */
 export function matchRelated(index: DictionaryIndex, found: Findings, subject: string): void {
   const text = withoutPunctuation(subject).slice(0, MAX_QUERY_LENGTH);
-  if (!JAPANESE.test(text)) return;
+  if (!hasJapanese(text)) return;
   const probe = makeProbe(index, text, standInsFor(index, text));
-  const minScore = ALL_KANA.test(text) ? MIN_KANA_SCORE : MIN_SCORE;
+  const minScore = isAllKana(text) ? MIN_KANA_SCORE : MIN_SCORE;
   const [material] = materialsIn(text);
   for (const term of shortlist(index, probe)) {
     const { score, needles } = overlap(index, probe, term);

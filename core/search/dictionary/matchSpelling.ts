@@ -1,7 +1,8 @@
+import { isAllKana } from "../letters";
 import { partialCost, wholeWordCost } from "./costs";
 import { spellingDistance } from "./distance";
 import { type Findings, TIER } from "./findings";
-import { ALL_KANA, innerKey, soundKey, START, withoutPunctuation } from "./fold";
+import { innerKey, soundKey, START, withoutPunctuation } from "./fold";
 import { sameWords, soundAlikes } from "./lookup";
 import type { DictionaryIndex, DictionaryRank, Term } from "./types";
 
@@ -54,7 +55,7 @@ export function matchPartOfWord(
   const prefixKey = START + key;
   const needles = [bare];
   const isPrefixOnly =
-    ALL_KANA.test(bare) && bare.length < (isCompleted ? MIN_COMPLETED_SUBSTRING : MIN_SUBSTRING);
+    isAllKana(bare) && bare.length < (isCompleted ? MIN_COMPLETED_SUBSTRING : MIN_SUBSTRING);
   for (const term of index.grams.candidates(isPrefixOnly ? prefixKey : innerKey(key))) {
     const at = term.bare.indexOf(bare);
     // A guessed reading is too unsure to match in the middle.

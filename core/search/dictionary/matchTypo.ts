@@ -1,7 +1,8 @@
+import { isAllKana } from "../letters";
 import { ROLE_COST } from "./costs";
 import { isOneEditApart, spellingDistance } from "./distance";
 import { type Findings, TIER } from "./findings";
-import { ALL_KANA, soundKey, wholeKey, withoutPunctuation } from "./fold";
+import { soundKey, wholeKey, withoutPunctuation } from "./fold";
 import type { DictionaryIndex } from "./types";
 
 /** In anything shorter, one edit makes another word more often than a slip. */
@@ -18,7 +19,7 @@ const ROLE_WEIGHT = 0.05;
 /** Items one slip away from the text. Returns whether there were any. */
 export function matchTypo(index: DictionaryIndex, found: Findings, text: string): boolean {
   const bare = withoutPunctuation(text);
-  const minLength = ALL_KANA.test(bare) ? MIN_KANA_LENGTH : MIN_MIXED_LENGTH;
+  const minLength = isAllKana(bare) ? MIN_KANA_LENGTH : MIN_MIXED_LENGTH;
   if (bare.length < minLength) return false;
   const maxDistance = bare.length === minLength ? MAX_SHORT_DISTANCE : MAX_DISTANCE;
   const sound = soundKey(bare);

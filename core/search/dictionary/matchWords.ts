@@ -1,6 +1,7 @@
+import { hasKanji } from "../letters";
 import { kanaSpellings } from "../romaji";
 import { type Findings, TIER } from "./findings";
-import { innerKey, KANJI, soundKey, withoutPunctuation } from "./fold";
+import { innerKey, soundKey, withoutPunctuation } from "./fold";
 import { isEnding } from "./headWords";
 import { materialFit, splitMaterial } from "./materials";
 import { SYNONYMS } from "./synonyms";
@@ -62,7 +63,7 @@ function splitCompound(text: string): string[] {
 }
 
 function toWord(index: DictionaryIndex, text: string, isHead: boolean): Word {
-  const isWritten = KANJI.test(text);
+  const isWritten = hasKanji(text);
   const kana = isWritten ? index.readings.spell(text).slice(0, 1) : kanaSpellings(text);
   const same = [text, ...kana.filter((spelling) => spelling.length > 1)];
   const synonyms = same.flatMap((spelling) => SYNONYMS.get(spelling) ?? []);

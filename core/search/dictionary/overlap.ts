@@ -1,5 +1,5 @@
 import { plainKana } from "../kana";
-import { isKanji, KANJI, NEVER_FIRST } from "./fold";
+import { hasKanji, isKanji, NEVER_FIRST } from "../letters";
 import type { DictionaryIndex, Term } from "./types";
 
 /** How much a character says about what the thing is. A kanji adds its rarity. */
@@ -111,7 +111,7 @@ function sharedStretches(
     const isWord =
       isWholeTerm ||
       length >= SURE_WORD_LENGTH ||
-      KANJI.test(theirs) ||
+      hasKanji(theirs) ||
       (length > 2 && loanwords.has(theirs));
     const credit = isWord ? CREDIT.word : length > 2 ? CREDIT.fragment : CREDIT.twoKana;
     const voicing = theirs === text.slice(start, end) ? 1 : CREDIT.otherVoicing;

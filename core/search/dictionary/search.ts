@@ -1,9 +1,10 @@
 import { goesIn } from "../../content/itemTypes";
+import { hasJapanese } from "../letters";
 import { normalize } from "../normalize";
 import { readRomaji } from "../romaji";
 import { ALIAS_HEAD_COST } from "./costs";
 import { Findings, type Match, TIER } from "./findings";
-import { commonSpelling, JAPANESE } from "./fold";
+import { commonSpelling } from "./fold";
 import { aliasHeads } from "./kinds";
 import { sameWords, soundAlikes } from "./lookup";
 import { matchLiteral } from "./matchLiteral";
@@ -49,7 +50,7 @@ export function searchDictionary(
 }
 
 function matchLoosely(index: DictionaryIndex, found: Findings, query: string): void {
-  const isLatin = !JAPANESE.test(normalize(query));
+  const isLatin = !hasJapanese(normalize(query));
   const subject = chooseSubject(index, query);
   const text = subject.replaceAll(" ", "");
   const { finished, unfinished } = readRomaji(text);

@@ -1,8 +1,8 @@
 import { toHalfWidth } from "../../text/width";
 import { findTracedRanges, mergeRanges, traceNormalized } from "../findRanges";
+import { hasKanji } from "../letters";
 import type { TextRange } from "../textRange";
 import { contentWords } from "./english";
-import { hasKanji } from "./letters";
 import type { FaqHit } from "./search";
 
 /** Where the query's words stand in a question or a piece of an answer: sorted and merged. */

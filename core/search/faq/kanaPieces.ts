@@ -1,9 +1,9 @@
+import { NEVER_FIRST } from "../letters";
 import type { Vocabulary } from "./buildIndex";
 import { containsText } from "./postings";
 
 /** Two kana in a row occur by chance, so a shorter piece of an unknown word proves nothing. */
 const SHORTEST_PIECE = 3;
-const NEVER_FIRST = "ーんっゃゅょぁぃぅぇぉ";
 
 /**
  * The longest pieces of normalised kana that some FAQ has. With no dictionary on the phone, the

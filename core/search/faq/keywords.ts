@@ -1,7 +1,7 @@
+import { isHiragana } from "../letters";
 import { normalize } from "../normalize";
 import type { FaqIndex } from "./buildIndex";
 import { stem } from "./english";
-import { isHiragana } from "./letters";
 import type { Lexicon } from "./lexicon";
 import { COUNT_BITS, findForms, type Forms } from "./postings";
 import { type Term, textTerm } from "./terms";

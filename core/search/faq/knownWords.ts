@@ -1,6 +1,6 @@
+import { hasKanji, hasKatakana, isHiragana, isParticle } from "../letters";
 import { normalize } from "../normalize";
 import type { Vocabulary } from "./buildIndex";
-import { hasKanji, hasKatakana, isHiragana, isParticle } from "./letters";
 import type { Forms } from "./postings";
 
 export interface KnownWords {

@@ -1,5 +1,5 @@
+import { hasKanji } from "../letters";
 import { gramKey, NO_GRAM } from "./grams";
-import { hasKanji } from "./letters";
 
 /** The FAQs that hold a term, in order. Each number packs a FAQ's position and a count. */
 export type Postings = readonly number[];

@@ -1,9 +1,9 @@
 import type { Faq } from "../../content/types";
+import { HIRAGANA, isHiragana, KANJI, KATAKANA } from "../letters";
 import { normalize } from "../normalize";
 import { readRomaji } from "../romaji";
 import type { FaqIndex } from "./buildIndex";
 import { faqsWithAny, matchKeywords } from "./keywords";
-import { HIRAGANA, isHiragana, KANJI, KATAKANA } from "./letters";
 import { findResembling } from "./resembling";
 import { scoreFaqs } from "./score";
 import { readTerms, type Term, textTerm } from "./terms";

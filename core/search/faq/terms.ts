@@ -1,9 +1,9 @@
+import { hasKanji, HIRAGANA, isHiragana, isParticle, KANJI, KATAKANA } from "../letters";
 import { normalize } from "../normalize";
 import type { Vocabulary } from "./buildIndex";
 import { contentWords } from "./english";
 import { knownPieces } from "./kanaPieces";
 import { takeKnownWords } from "./knownWords";
-import { hasKanji, HIRAGANA, isHiragana, isParticle, KANJI, KATAKANA } from "./letters";
 import { containsText, type Forms } from "./postings";
 
 /**
