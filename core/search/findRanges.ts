@@ -21,16 +21,14 @@ export function traceNormalized(displayedText: string): TracedText {
   return { text, origins };
 }
 
-/** Where the needles, already normalised, stand in the displayed text: sorted and merged. */
-export function findTracedRanges({ text, origins }: TracedText, needles: string[]): TextRange[] {
+/** Where a needle, already normalised, stands in the displayed text: sorted and merged. */
+export function findRanges({ text, origins }: TracedText, needle: string): TextRange[] {
+  if (!needle) return [];
   const ranges: TextRange[] = [];
-  for (const needle of needles) {
-    if (!needle) continue;
-    for (let at = text.indexOf(needle); at >= 0; at = text.indexOf(needle, at + 1)) {
-      const first = origins[at];
-      const last = origins[at + needle.length - 1];
-      if (first && last) ranges.push({ start: first.start, end: last.end });
-    }
+  for (let at = text.indexOf(needle); at >= 0; at = text.indexOf(needle, at + 1)) {
+    const first = origins[at];
+    const last = origins[at + needle.length - 1];
+    if (first && last) ranges.push({ start: first.start, end: last.end });
   }
   return mergeRanges(ranges);
 }

@@ -1,4 +1,4 @@
-import { findTracedRanges, mergeRanges, type TracedText, traceNormalized } from "../findRanges";
+import { findRanges, mergeRanges, type TracedText, traceNormalized } from "../findRanges";
 import { normalize } from "../normalize";
 import type { TextRange } from "../textRange";
 import { singular, splitWords } from "./english";
@@ -19,17 +19,15 @@ export function highlightRanges(hit: DictionaryHit, displayedText: string): Text
   const bare = rewrite(written, written.text.split("").map(withoutPunctuation));
   let spoken: TracedText | undefined;
   const ranges = hit.needles.flatMap((needle) => {
-    const literal = findTracedRanges(written, [needle]);
+    const literal = findRanges(written, needle);
     if (literal.length > 0) return literal;
     spoken ??= rewrite(bare, readAloud(hit, bare.text));
     const sounds = withoutPunctuation(needle);
     const key = soundKey(sounds);
     const attempts = [
-      findTracedRanges(bare, [sounds]),
-      findTracedRanges(spoken, [sounds]),
-      ...(key.length > 1
-        ? [bare, spoken].map((text) => findTracedRanges(bySound(text), [key]))
-        : []),
+      findRanges(bare, sounds),
+      findRanges(spoken, sounds),
+      ...(key.length > 1 ? [bare, spoken].map((text) => findRanges(bySound(text), key)) : []),
     ];
     return attempts.find((found) => found.length > 0) ?? [];
   });

@@ -1,5 +1,5 @@
 import { toHalfWidth } from "../../text/width";
-import { findTracedRanges, mergeRanges, traceNormalized } from "../findRanges";
+import { findRanges, mergeRanges, traceNormalized } from "../findRanges";
 import { hasKanji } from "../letters";
 import type { TextRange } from "../textRange";
 import { contentWords } from "./english";
@@ -14,7 +14,7 @@ export function faqHighlightRanges({ terms }: FaqHit, displayedText: string): Te
     if (term.kind === "hint") continue;
     for (const stem of term.stems) stems.add(stem);
     for (const spelling of term.spellings) {
-      for (const range of findTracedRanges(traced, [spelling])) {
+      for (const range of findRanges(traced, spelling)) {
         // Unless it was the keyword, one kanji inside a compound is not the word that was meant.
         const neighbours = displayedText.charAt(range.start - 1) + displayedText.charAt(range.end);
         const isStray = spelling.length === 1 && term.kind !== "word" && hasKanji(neighbours);
