@@ -1,13 +1,6 @@
-import {
-  addDays,
-  addMonths,
-  eachDay,
-  firstDayOf,
-  lastDayOf,
-  monthOf,
-  weekdayOf,
-  type Day,
-} from "@core/dates";
+import { addDays, addMonths, eachDay, firstDayOf, lastDayOf, monthOf, type Day } from "@core/dates";
+
+import { firstWeekdayFrom } from "../publisher/values/days";
 
 const SUNDAY = 0;
 /** The day on which every area of schedule.csv has its plastics collected. */
@@ -21,7 +14,7 @@ function isYearEnd(day: Day): boolean {
 
 /** The first such weekday from `earliest` on which neither it nor the next day is in the break. */
 function weekdayClearOfYearEnd(weekday: number, earliest: Day): Day {
-  const day = addDays(earliest, (weekday - weekdayOf(earliest) + 7) % 7);
+  const day = firstWeekdayFrom(earliest, weekday);
   return isYearEnd(day) || isYearEnd(addDays(day, 1)) ? addDays(day, 7) : day;
 }
 

@@ -1,7 +1,8 @@
-import { addDays, dayParts, makeDay, weekdayOf, type Day } from "@core/dates";
+import { addDays, dayParts, makeDay, type Day } from "@core/dates";
 
 import { SHEET_NAMES, type SheetName } from "../source/vocabulary";
 import { japaneseFor } from "../values/choices";
+import { firstWeekdayFrom } from "../values/days";
 
 const MONDAY = 1;
 const APRIL = 4;
@@ -11,8 +12,7 @@ export function starterSheets(today: Day): { name: string; rows: string[][] }[] 
   const { year, month } = dayParts(today);
   const fiscalYear = month >= APRIL ? year : year - 1;
   const written = (day: Day): string => day.replace(/-/g, "/");
-  const february = makeDay(fiscalYear + 1, 2, 1);
-  const monday = addDays(february, (MONDAY - weekdayOf(february) + 7) % 7);
+  const monday = firstWeekdayFrom(makeDay(fiscalYear + 1, 2, 1), MONDAY);
   const [movedFrom, movedTo] = [written(monday), written(addDays(monday, 1))];
 
   // A line is a row, with | between its cells.

@@ -1,4 +1,4 @@
-import { daysBetween, eachDay, isDay, makeDay, weekdayOf, type Day } from "@core/dates";
+import { addDays, daysBetween, eachDay, isDay, makeDay, weekdayOf, type Day } from "@core/dates";
 
 import { unique } from "../collections";
 import { LIMITS } from "../limits";
@@ -29,6 +29,10 @@ const DATE_OR_RANGE = new RegExp(
   String.raw`(?<from>${DATE_PATTERN})(?:\s*(?:~|から|-|ー|to|\.\.)\s*(?<to>${DATE_PATTERN})(?:\s*まで)?)?(?:[\s,、;・]+|$)`,
   "y",
 );
+
+/** The first such weekday on or after `earliest`. */
+export const firstWeekdayFrom = (earliest: Day, weekday: number): Day =>
+  addDays(earliest, (weekday - weekdayOf(earliest) + 7) % 7);
 
 export function parseDay(text: string): Parsed<Day> {
   const written = plain(text).toLowerCase();
