@@ -1,11 +1,12 @@
 import { resolve } from "node:path";
 
 import { LANGUAGES, type Language } from "@core/language";
-import { Command, InvalidArgumentError, Option } from "commander";
+import { Command, Option } from "commander";
 
 import type { SearchOptions } from "./commands/search";
 import { systemLanguage, translate, type MessageCode } from "./messages/translate";
 import type { Permissions } from "./output/safeguards";
+import { portOption } from "./preview/portOption";
 
 // `npm run city` moves to the package's folder. An installed command, npx included, does not, and
 // there INIT_CWD may be left over from some script further out.
@@ -69,17 +70,12 @@ program
   .command("preview")
   .description(help("helpPreview"))
   .argument("[dir]")
-  .option("--port <number>", help("helpPort"), parsePort)
+  .addOption(portOption(language))
   .action(async (folder: string | undefined, { port }: { port?: number }) => {
     const { runPreview } = await import("./preview/runPreview");
     const contentDir = folder === undefined ? undefined : fullPath(folder);
     await runPreview({ contentDir, port, language: language() });
   });
-
-function parsePort(text: string): number {
-  if (/^\d+$/.test(text) && Number(text) < 2 ** 16) return Number(text);
-  throw new InvalidArgumentError(translate(language(), "badPort"));
-}
 
 // A reader such as `head` may stop listening before the output ends.
 process.stdout.on("error", (error: NodeJS.ErrnoException) => {

@@ -2,14 +2,15 @@ import { Command } from "commander";
 
 import { systemLanguage } from "../publisher/messages/translate";
 import { chooseContent } from "../publisher/preview/chooseContent";
+import { portOption } from "../publisher/preview/portOption";
 import { contentHandler, contentIdOf, listen } from "../publisher/preview/server";
 import { runExpo } from "./expo";
-import { contentOption, portOption } from "./options";
+import { contentOption } from "./options";
 import { runScript } from "./run";
 
 const { content, port, localhost } = new Command("npm run phone --")
   .addOption(contentOption)
-  .addOption(portOption)
+  .addOption(portOption())
   .option("--localhost", "serve this computer only, as for the iOS Simulator")
   .parse()
   .opts<{ content?: string; port?: number; localhost?: boolean }>();

@@ -5,6 +5,7 @@ import { chromium } from "@playwright/test";
 
 import { LAUNCH_OPTIONS } from "./chromium";
 import { CLIENT } from "./expo";
+import { runScript } from "./run";
 
 const ASSETS = join(CLIENT, "assets");
 
@@ -39,4 +40,4 @@ async function renderIcons(): Promise<void> {
   }
 }
 
-void renderIcons();
+runScript(renderIcons);

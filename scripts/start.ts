@@ -2,14 +2,15 @@ import { Command } from "commander";
 
 import { systemLanguage } from "../publisher/messages/translate";
 import { chooseContent } from "../publisher/preview/chooseContent";
+import { portOption } from "../publisher/preview/portOption";
 import { runPreview } from "../publisher/preview/runPreview";
-import { contentOption, portOption } from "./options";
+import { contentOption } from "./options";
 import { runScript } from "./run";
 import { buildWeb, WEB_DIR } from "./webBuild";
 
 const { content, port } = new Command("npm start --")
   .addOption(contentOption)
-  .addOption(portOption)
+  .addOption(portOption())
   .parse()
   .opts<{ content?: string; port?: number }>();
 
