@@ -1,3 +1,4 @@
+import { cached } from "./collections";
 import type { MessageCode, MessageValues } from "./messages/translate";
 
 /** Where in the editor's sheets something was found, and the text that stands there. */
@@ -39,10 +40,15 @@ export class Report {
   private add(level: Finding["level"], code: MessageCode, place: Place, values: MessageValues) {
     const { row, sheet, column, found } = place;
     const key = JSON.stringify([code, sheet, column, found, values]);
-    let finding = this.byKey.get(key);
-    if (!finding) {
-      this.byKey.set(key, (finding = { level, code, sheet, column, found, values, rows: [] }));
-    }
+    const finding = cached(this.byKey, key, (): Finding => ({
+      level,
+      code,
+      sheet,
+      column,
+      found,
+      values,
+      rows: [],
+    }));
     if (row !== undefined && finding.rows.at(-1) !== row) finding.rows.push(row);
   }
 }

@@ -1,6 +1,6 @@
 import { addDays, dayNumber, dayParts, monthOf, weekdayOf, type Day } from "@core/dates";
 
-import { cached } from "../collections";
+import { cached, unique } from "../collections";
 import { LAST_WEEK, type Rule } from "../values/rules";
 
 interface Facts {
@@ -27,7 +27,7 @@ export function ruleExpander(days: Day[]): (rules: Rule[]) => Day[] {
       : calendar.filter((facts) => fallsOn(rule, facts)).map((facts) => facts.day);
 
   const expanded = new Map<Rule[], Day[]>();
-  return (rules) => cached(expanded, rules, () => [...new Set(rules.flatMap(expand))].sort());
+  return (rules) => cached(expanded, rules, () => unique(rules.flatMap(expand)).sort());
 }
 
 function fallsOn(rule: Exclude<Rule, { kind: "date" }>, facts: Facts): boolean {

@@ -8,7 +8,7 @@ import type { Area, ContentPackage, WasteType } from "@core/content/types";
 import { addDays, type Day, type Time } from "@core/dates";
 import { finish } from "@core/work";
 
-import { cached, groupBy } from "../collections";
+import { cached, groupBy, unique } from "../collections";
 
 export interface Feed {
   areaId: string;
@@ -80,7 +80,7 @@ const NO_EVENTS = lines(
 );
 
 function headerOf(area: Area, { city }: ContentPackage): string {
-  const place = [...new Set([city?.name, area.districtName, area.name])].filter(Boolean);
+  const place = unique([city?.name, area.districtName, area.name]).filter(Boolean);
   const title = escapeText(`ごみ収集日 ${place.join(" ")}`);
   return lines(
     "BEGIN:VCALENDAR",

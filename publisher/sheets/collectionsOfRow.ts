@@ -49,7 +49,7 @@ export function collectionReader(
     // Calendars exported whole have a row for days without a collection too.
     if (!typeText && field === "date" && typeColumns.length === 0) row.warn("noType", "wasteType");
     if (saysNothing(typeText) || (!typeText && field === "date")) return { typeIds: [], rules: [] };
-    const typeIds = row.required("wasteType") ? row.parse("wasteType", parseTypes) : undefined;
+    const typeIds = row.parseRequired("wasteType", parseTypes);
     const rules = row.required(field) ? rulesAt(row, field) : undefined;
     const [rule, another] = rules ?? [];
     if (rule?.kind === "date" && !another) {

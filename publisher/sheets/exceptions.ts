@@ -93,7 +93,7 @@ function readException(
   types: TypeNames | undefined,
   areas: AreaNames | undefined,
 ): Exception | undefined {
-  const action = row.required("action") ? row.parse("action", parseAction) : undefined;
+  const action = row.parseRequired("action", parseAction);
   const days = readDays(row);
   const newDays = readNewDays(row, action, days);
 
@@ -115,7 +115,7 @@ function readException(
 }
 
 function readDays(row: Row<Field>): Day[] | undefined {
-  const days = row.required("date") ? row.parse("date", parseDays) : undefined;
+  const days = row.parseRequired("date", parseDays);
   if (!days || !row.text("until")) return days;
   return row.parse("until", (text) => {
     const last = parseDay(text);

@@ -33,7 +33,7 @@ export function readNotices(
   const offset = utcOffsetMinutes === undefined ? "" : formatUtcOffset(utcOffsetMinutes);
   const ids = new IdRegister();
   return table.rows.flatMap((row): Notice[] => {
-    const moment = row.required("date") ? row.parse("date", parseMoment) : undefined;
+    const moment = row.parseRequired("date", parseMoment);
     const [title, body] = [row.required("title"), row.required("body")];
     const affectedDates = row.parse("affectedDates", parseDays)?.sort() ?? null;
     const category = row.parse("category", parseCategory);

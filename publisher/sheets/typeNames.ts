@@ -1,6 +1,6 @@
 import { groupBy, unique } from "../collections";
 import { accept, refuse, type Parsed } from "../values/parsed";
-import { ANY_SEPARATOR, nameKey, splitList } from "../values/text";
+import { ANY_SEPARATOR, LIST_SEPARATOR, nameKey, splitList } from "../values/text";
 import type { WasteTypeSheet } from "./wasteTypes";
 
 /** Finds the waste types that the other sheets name. Nothing is matched by likeness. */
@@ -51,11 +51,11 @@ export class TypeNames {
   }
 
   /** One type, or several with `、` between them. */
-  readonly parseList = (text: string): Parsed<string[]> => this.parse(text, [/[、､\n]/]);
+  readonly parseList = (text: string): Parsed<string[]> => this.parse(text, [LIST_SEPARATOR]);
 
   /** Also types collected together under one heading, such as `びん・缶`. */
   readonly parseGroup = (text: string): Parsed<string[]> =>
-    this.parse(text, [/[、､\n]/, ANY_SEPARATOR, /[・･/／]/]);
+    this.parse(text, [LIST_SEPARATOR, ANY_SEPARATOR, /[・･/／]/]);
 
   private parse(text: string, separators: RegExp[]): Parsed<string[]> {
     const ids = this.resolve(text, separators);

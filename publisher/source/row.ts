@@ -59,6 +59,11 @@ export class Row<Field extends string> {
     return undefined;
   }
 
+  /** Like `parse`, but an empty cell is an error. */
+  parseRequired<Value>(field: Field, parser: Parser<Value>): Value | undefined {
+    return this.required(field) ? this.parse(field, parser) : undefined;
+  }
+
   place(at?: Field | Column<Field>): Place {
     const place = { sheet: this.layout.sheet, row: this.number };
     const column = typeof at === "string" ? this.layout.columnsOf.get(at)?.[0] : at;

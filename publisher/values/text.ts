@@ -34,7 +34,9 @@ const collapseSpace = (space: string): string => (space === "\u3000" ? space : "
 
 export const narrowDigits = (text: string): string => text.replace(/[０-９]/g, plain);
 
-export function splitList(text: string, separator: RegExp = /[、､\n]/): string[] {
+export const LIST_SEPARATOR = /[、､\n]/;
+
+export function splitList(text: string, separator: RegExp = LIST_SEPARATOR): string[] {
   return text
     .split(separator)
     .map((part) => part.trim())
