@@ -121,6 +121,14 @@ export function parseRules(text: string): Parsed<Rule[]> {
   return hasIdleRule(rules) ? refuse("idleRule") : accept(rules);
 }
 
+/** The rules of a cell that may hold something else. */
+export function rulesIn(text: string): Rule[] {
+  const rules = parseRules(text);
+  return rules.ok ? rules.value : [];
+}
+
+export const isRule = (text: string): boolean => rulesIn(text).length > 0;
+
 /** In `火曜日 隔週 2026/04/07` the weekday only describes the other rule, and is not every week. */
 function hasIdleRule(rules: Rule[]): boolean {
   const weekly = new Set(rules.flatMap((rule) => (rule.kind === "weekly" ? rule.weekdays : [])));
