@@ -50,6 +50,15 @@ test("an area is dropped only when told to, and its feed with it", async () => {
   expect(fs.readdirSync(join(out, "calendars"))).toEqual(["north.ics"]);
 });
 
+test.each(["", "utcOffset,\n"])("warns of a city without its offset: %j", async (row) => {
+  const city = citySheet().replace("utcOffset,+09:00\n", row);
+  const { content, warnings } = await build({ "city.csv": city });
+  expect(content.city.utcOffsetMinutes).toBeUndefined();
+  expect(warnings).toContainEqual(
+    expect.objectContaining({ code: "noUtcOffset", sheet: "city.csv" }),
+  );
+});
+
 test("warns within 60 days of the end", async () => {
   expect(codes((await build()).warnings)).not.toContain("calendarEndsSoon");
   const late = await build({}, { now: Date.parse("2027-02-01") });

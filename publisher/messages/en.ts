@@ -50,6 +50,8 @@ export const en = {
     "Text that is struck through would be published like any other. Delete it, or remove the line.",
   emptyCell: "This cell must be filled in.",
   missingKey: "A row with {name} and its value beside it is needed.",
+  noUtcOffset:
+    "Without utcOffset (時差), the app follows each phone's clock, so a resident abroad can see another day. For Japan, give +09:00.",
   ignoredKey: "This is no setting of the city sheet, and is not read.",
   keyTwice: "Row {other} gives another value for this. Keep one.",
   duplicateId: "Row {other} has the same id. Each needs its own.",

@@ -38,6 +38,7 @@ export function readCity(grid: Grid | undefined, report: Report): CitySheet {
   if (!grid) return { city: { name: "" } };
   const entries = readEntries(grid, report);
   const text = (key: Key | `${Key}_en`): string => entries.get(key)?.found ?? "";
+  const placeOf = (key: Key): Place => entries.get(key) ?? { sheet: grid.label };
   function parse<Value>(key: Key, parser: Parser<Value>): Value | undefined {
     if (!text(key)) return undefined;
     const parsed = parser(text(key));
@@ -47,9 +48,9 @@ export function readCity(grid: Grid | undefined, report: Report): CitySheet {
   }
 
   for (const key of REQUIRED.filter((required) => !text(required))) {
-    const place = entries.get(key) ?? { sheet: grid.label };
-    report.error("missingKey", place, { name: bothNames(CITY_KEYS, key) });
+    report.error("missingKey", placeOf(key), { name: bothNames(CITY_KEYS, key) });
   }
+  if (!text("utcOffset")) report.warn("noUtcOffset", placeOf("utcOffset"));
   const from = parse("calendarFrom", parseDay);
   const to = parse("calendarTo", parseDay);
   const days = from && to && parse("calendarTo", () => parseRange(from, to));
