@@ -22,6 +22,10 @@ test("reads afternoons, moments and offsets", () => {
   expect(offsets).toEqual([540, 540, 540, -210]);
 });
 
+test.each(["540", "+09:01", "+15:00"])("%s is no zone's offset", (text) => {
+  expect(parseUtcOffset(text)).toMatchObject({ code: "badOffset" });
+});
+
 test("every way to write a date gives that date", () => {
   fc.assert(
     fc.property(fc.integer({ min: 18_300, max: 40_000 }).map(dayOf), (day) => {

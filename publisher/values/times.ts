@@ -9,7 +9,8 @@ const TIME =
   /^(?<before>午前|朝|午後|夜|am|pm)?(?<hours>\d{1,2})(?::(?<minutes>\d\d)(?::[0-5]\d)?|時(?:(?<spelled>\d{1,2})分|(?<half>半))?|(?=[ap]m))(?<after>am|pm)?(?:までに?)?$/;
 const AFTERNOON = ["午後", "夜", "pm"];
 const DATE_THEN_TIME = new RegExp(String.raw`^(?<date>${DATE_PATTERN})(?:[\st]*(?<time>.+))?$`);
-const OFFSET = /^(?:utc|gmt)?([+-]?)(\d{1,2})(?::?([0-5]\d)(?::00)?)?$/;
+/** Only the minutes that zones have, so that Japan's 540 minutes are not read as 5:40. */
+const OFFSET = /^(?:utc|gmt)?([+-]?)(\d{1,2})(?::?(00|30|45)(?::00)?)?$/;
 const JAPAN_OFFSET_MINUTES = 9 * 60;
 
 export function parseTime(text: string): Parsed<Time> {
