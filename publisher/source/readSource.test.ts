@@ -153,6 +153,14 @@ test.each([
   ]);
 });
 
+test("a ditto mark repeats the entry above, not a remark between them", async () => {
+  const { content } = await build({
+    "schedule.csv": "町名,曜日,種類\n本町,月,可燃\n※朝に出してください,,\n〃,水,缶",
+  });
+  expect(content.areas.map((area) => area.name)).toEqual(["本町"]);
+  expect(daysOf(content, content.areas[0].id)["2027-01-06"]).toEqual(["cans"]);
+});
+
 test("a dated title is no entry", async () => {
   const { errors } = await build({ "schedule.csv": "更新日,2026/12/01\n町名,可燃\n本町,月" });
   expect(errors).toEqual([]);

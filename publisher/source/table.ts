@@ -61,6 +61,8 @@ export function openTable<Field extends string>(
     if (failed) row.error("formulaError", failed);
     else if (filled.size === 1 && REMARK.test([...filled][0]!)) {
       row.warn("ignoredRemark", columns[cells.findIndex(Boolean)]);
+      // A ditto mark below a remark still means the entry above it.
+      continue;
     } else if (header.score > 0 && !isBlank(cells.slice(headerCells.length))) {
       row.error("tooManyCells", columns[cells.findLastIndex(Boolean)]);
     } else {
