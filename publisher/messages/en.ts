@@ -113,6 +113,8 @@ export const en = {
     "Row {other} has the same district and name, so residents cannot tell the two apart.",
   areaInParts:
     "Row {other} names the same area and differs in this column, which is not read, so residents would get the days of both. Add this text to the area (町名). If it is one area, remove the column.",
+  idOnSomeRows:
+    "Row {other} gives this area an id. Put it on every row of the area, or its days would be divided between two areas.",
   unusableId:
     "An area's id names its calendar file. This one is too long, or is a name that Windows reserves.",
   idsDifferByCase:

@@ -113,6 +113,8 @@ export const ja: typeof en = {
   sameAreaName: "{other}行目と区も名前も同じため、住民が見分けられません。",
   areaInParts:
     "{other}行目と地区名が同じで、読み込まないこの列だけが違うため、両方の収集日が混ざってしまいます。この文字を町名に加えてください。同じ地区であれば、列を削除してください。",
+  idOnSomeRows:
+    "{other}行目では、この地区にIDがあります。収集日が2つの地区に分かれてしまうため、この地区のすべての行に同じIDを入力してください。",
   unusableId:
     "地区のIDはカレンダーのファイル名になります。このIDは長すぎるか、Windowsで使えない名前です。",
   idsDifferByCase:

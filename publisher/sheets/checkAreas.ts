@@ -4,6 +4,7 @@ import { cached, groupBy, unique } from "../collections";
 import { LIMITS } from "../limits";
 import type { Report } from "../report";
 import { nameKey, plain } from "../values/text";
+import { givenId } from "./ids";
 import type { PlannedArea } from "./schedule";
 import type { ScheduleLayout, ScheduleRow } from "./scheduleLayout";
 
@@ -27,6 +28,13 @@ export function checkAreasApart(planned: PlannedArea[], report: Report): void {
     const sameName = cached(rowsByName, key, () => place.row!);
     if (sameName !== place.row) report.warn("sameAreaName", place, { other: sameName });
   }
+}
+
+/** Rows of one name that lack its id would become a second area, and each would miss days. */
+export function checkIdIsOnEveryRow(namesakes: ScheduleRow[]): void {
+  const other = namesakes.find(givenId)?.number;
+  if (other === undefined) return;
+  for (const row of namesakes) if (!givenId(row)) row.error("idOnSomeRows", "id", { other });
 }
 
 /**

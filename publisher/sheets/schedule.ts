@@ -8,7 +8,7 @@ import { openTable } from "../source/table";
 import { SCHEDULE } from "../source/vocabulary";
 import { nameKey } from "../values/text";
 import { areaOfRow } from "./areaOfRow";
-import { checkAreaIsWhole, checkAreasApart } from "./checkAreas";
+import { checkAreaIsWhole, checkAreasApart, checkIdIsOnEveryRow } from "./checkAreas";
 import type { DateRange } from "./city";
 import { collectionReader, type Collection } from "./collectionsOfRow";
 import { givenId, idFromNames, IdRegister } from "./ids";
@@ -81,6 +81,7 @@ function groupRows(rows: ScheduleRow[], layout: ScheduleLayout) {
   const byName = groupBy(rows, nameOf);
   // In open data the id column often numbers the rows, not the areas.
   const ownId = byName.size === rows.length || new Set(rows.map(givenId)).size < rows.length;
+  if (ownId) byName.forEach(checkIdIsOnEveryRow);
   const groups = ownId ? groupBy(rows, (row) => `${givenId(row)}\0${nameOf(row)}`) : byName;
   return [...groups.values()].map((group) => ({ rows: group, ownId }));
 }
