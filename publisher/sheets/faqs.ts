@@ -4,7 +4,7 @@ import { append, unique, unlessEmpty } from "../collections";
 import type { Report } from "../report";
 import type { Grid } from "../source/grid";
 import { inEnglish } from "../source/row";
-import { openSimpleTable } from "../source/table";
+import { openSimpleTable, warnOfEntriesAbove } from "../source/table";
 import { FAQS } from "../source/vocabulary";
 import { ANY_SEPARATOR, nameKey, splitEnglishList, splitList } from "../values/text";
 import { IdRegister } from "./ids";
@@ -18,6 +18,7 @@ export function readFaqs(
 ): Faq[] {
   const table = openSimpleTable(grid, FAQS, report);
   if (!table) return [];
+  warnOfEntriesAbove(table);
   const itemIdsByKey = new Map<string, string[]>();
   for (const { id, name } of items) {
     for (const key of unique([id, name].map(nameKey))) append(itemIdsByKey, key, id);

@@ -5,7 +5,7 @@ import { LIMITS } from "../limits";
 import type { Report } from "../report";
 import type { Grid } from "../source/grid";
 import { inEnglish, type Row } from "../source/row";
-import { openSimpleTable } from "../source/table";
+import { openSimpleTable, warnOfEntriesAbove } from "../source/table";
 import { WASTE_TYPES, type FieldOf } from "../source/vocabulary";
 import { choiceOf, type Vocabulary } from "../values/choices";
 import { accept, refuse, type Parser } from "../values/parsed";
@@ -46,6 +46,7 @@ export function readWasteTypes(
 ): WasteTypeSheet | undefined {
   const table = openSimpleTable(grid, WASTE_TYPES, report);
   if (!table) return undefined;
+  warnOfEntriesAbove(table);
   if (table.rows.length === 0 || table.rows.length > LIMITS.wasteTypes) {
     report.error("rowCount", { sheet: table.sheet }, { limit: LIMITS.wasteTypes });
     return undefined;

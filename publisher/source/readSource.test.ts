@@ -153,6 +153,16 @@ test.each([
   ]);
 });
 
+test.each([
+  ["faqs.csv", "祝日は？,収集します\n質問,回答\n雨の日は？,収集します"],
+  ["wasteTypes.csv", "bulky,粗大\nid,name\nburn,可燃\ncans,缶\nplastic,プラ"],
+])("what may be a row of %s above its header is warned of", async (name, text) => {
+  const aboveHeader = async (sheet) =>
+    (await build({ [name]: sheet })).warnings.filter(({ code }) => code === "aboveHeader");
+  expect(await aboveHeader(text)).toMatchObject([{ sheet: name, rows: [1] }]);
+  expect(await aboveHeader(text.replace(/.*/, "令和8年度の一覧"))).toEqual([]);
+});
+
 test("a ditto mark repeats the entry above, not a remark between them", async () => {
   const { content } = await build({
     "schedule.csv": "町名,曜日,種類\n本町,月,可燃\n※朝に出してください,,\n〃,水,缶",

@@ -96,6 +96,15 @@ export function reportEntriesAbove<Field extends string>(
   }
 }
 
+/** For a sheet of free text, whose entries cannot be told for sure from a title with a note. */
+export function warnOfEntriesAbove<Field extends string>(table: Table<Field>): void {
+  const fields = table.columns.filter((column) => column.field);
+  for (const row of table.rowsAbove) {
+    const texts = new Set(fields.map((column) => row.cell(column)).filter(Boolean));
+    if (texts.size > 1) row.warn("aboveHeader", undefined, { header: table.headerRow });
+  }
+}
+
 /** The columns that hold something and are no field. */
 export function unknownColumns<Field extends string>(table: Table<Field>): Column<Field>[] {
   return table.columns.filter(
