@@ -30,3 +30,14 @@ test.each([
   keyboard("keyboardDidHide", 0);
   expect(padding()).toBe(usual);
 });
+
+test("a row's measurement may arrive after the list has lost that row", () => {
+  const rows = (data) => <List data={data} renderItem={({ item }) => <View testID={item} />} />;
+  render(rows(["cans", "paper", "glass"]));
+  let row = screen.getByTestId("glass");
+  while (!row.props.onLayout) row = row.parent;
+  const { onLayout } = row.props;
+
+  screen.rerender(rows(["cans"]));
+  expect(() => onLayout({ nativeEvent: { layout: { width: 300, height: 80 } } })).not.toThrow();
+});

@@ -1,8 +1,11 @@
 import { FlashList, type FlashListProps, type FlashListRef } from "@shopify/flash-list";
-import { useSyncExternalStore, type ReactElement, type Ref } from "react";
+import { useRef, useSyncExternalStore, type ReactElement, type Ref } from "react";
 import { Keyboard, Platform, StyleSheet, View } from "react-native";
 
 import { COLUMN, GUTTER } from "@/constants/layout";
+
+import { ListRow } from "./ListRow";
+import { putRowsInOrder } from "./rowOrder";
 
 interface ListProps<Row> extends FlashListProps<Row> {
   ref?: Ref<FlashListRef<Row>>;
@@ -17,9 +20,12 @@ const BOTTOM_PADDING = 24;
 /** A long list in the centred column. Change its `key` with the query to start again at the top. */
 export function List<Row>(props: ListProps<Row>): ReactElement {
   const paddingBottom = BOTTOM_PADDING + useSyncExternalStore(onKeyboardChange, keyboardInset);
+  const frame = useRef<View>(null);
   return (
-    <View style={styles.frame}>
+    <View ref={frame} style={styles.frame}>
       <FlashList
+        CellRendererComponent={ListRow}
+        onCommitLayoutEffect={() => putRowsInOrder(frame.current)}
         contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
         drawDistance={DRAW_DISTANCE}
         automaticallyAdjustKeyboardInsets
