@@ -60,17 +60,13 @@ export function printPages(
 
   function cell(date: Day | null): CellText & { html: string } {
     if (!date) return { types: [], remarks: [], html: `<td class="blank"></td>` };
-    const { published, types, notes, holiday, explained, paused, changes } = calendarDay(
-      content,
-      date,
-    );
+    const { published, types, notes, holiday, paused, changes } = calendarDay(content, date);
     const tone =
       holiday || weekdayOf(date) === 0 ? "restday" : weekdayOf(date) === 6 ? "saturday" : "";
     const remarks = [
       ...(paused ? [words.noCollection] : []),
       ...notes,
-      // A note already says what the notice would, and a cell has little room.
-      ...(explained ? [] : changes.map((notice) => `※ ${notice.title}`)),
+      ...changes.map((notice) => `※ ${notice.title}`),
       ...(published ? [] : [words.unpublished]),
     ];
     const html = [
