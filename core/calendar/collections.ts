@@ -48,13 +48,18 @@ export function isTodayOver(content: AreaContent, now: WallClock): boolean {
 }
 
 /**
- * The first collection on or after `start`, of one type or of any. Before the published range
- * there is no answer: an earlier one may exist that the package does not hold.
+ * The first collection on or after `start`, by default of any type that needs no booking. Before the
+ * published range there is no answer: an earlier one may exist that the package does not hold.
  */
-export function firstCollectionFrom(content: AreaContent, start: Day, typeId?: string): Day | null {
+export function firstCollectionFrom(
+  content: AreaContent,
+  start: Day,
+  types: WasteType[] = content.wasteTypes.filter(({ pickup }) => pickup !== "onRequest"),
+): Day | null {
   if (!isPublished(content, start)) return null;
   for (const date in content.schedule) {
-    if (date >= start && (!typeId || content.schedule[date]!.includes(typeId))) return date;
+    const ids = content.schedule[date]!;
+    if (date >= start && types.some(({ id }) => ids.includes(id))) return date;
   }
   return null;
 }
@@ -66,7 +71,7 @@ export function nextCollection(
   now: WallClock,
 ): NextCollection {
   const start = isPastDeadline(content, type, now.time) ? addDays(now.day, 1) : now.day;
-  const date = firstCollectionFrom(content, start, type.id);
+  const date = firstCollectionFrom(content, start, [type]);
   if (date) return { kind: "date", date, byBooking: type.pickup === "onRequest" };
   return { kind: !type.pickup || type.pickup === "scheduled" ? "unpublished" : type.pickup };
 }
