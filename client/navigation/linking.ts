@@ -1,6 +1,9 @@
 import type { LinkingOptions, ParamListBase } from "@react-navigation/native";
 
+import { wallClockAt } from "@core/clock";
+
 import { deviceService } from "@/services/deviceService";
+import { useContentStore } from "@/store/contentStore";
 
 import {
   DETAIL_NAMES,
@@ -13,10 +16,19 @@ import {
 
 const PREFIXES = deviceService.linkPrefixes();
 
+/** A tab left on a day that has since gone by would reopen on that day's bins. */
+function unlessOutlived(date: string): string | undefined {
+  const offset = useContentStore.getState().content?.city?.utcOffsetMinutes;
+  return deviceService.wasReopened() && date < wallClockAt(Date.now(), offset).day
+    ? undefined
+    : date;
+}
+
 /** `/type/cans` opens in the Guide; followed from the calendar, it is `/home/type/cans`. */
-function pathsOf(tab: TabName): { initialRouteName: string; screens: Record<string, string> } {
-  const screens: Record<string, string> = {
-    [TAB_ROOTS[tab]]: tab === "HomeTab" ? "" : TAB_SLUGS[tab],
+function pathsOf(tab: TabName): { initialRouteName: string; screens: object } {
+  const screens: Record<string, string | object> = {
+    [TAB_ROOTS[tab]]:
+      tab === "HomeTab" ? { path: "", parse: { date: unlessOutlived } } : TAB_SLUGS[tab],
   };
   for (const name of DETAIL_NAMES) {
     const { path, tab: ownTab } = DETAIL_SCREENS[name];

@@ -26,6 +26,7 @@ export const deviceService: DeviceService = {
   textScale: () => PixelRatio.getFontScale(),
   hideSplash: () => SplashScreen.hide(),
   wasOpenedByLink: () => getLinkingURL() !== null,
+  wasReopened: () => false,
   linkPrefixes: () => [createURL("/")],
   // A phone runs the app once.
   onStoredElsewhere: () => () => {},

@@ -12,6 +12,8 @@ export interface DeviceService {
   hideSplash(): void;
   /** Whether the app was started by a link to one of its screens. */
   wasOpenedByLink(): boolean;
+  /** Whether that link is the app's own earlier address, as when a browser reloads or restores a tab. */
+  wasReopened(): boolean;
   /** What stands before the path in a link to this app. */
   linkPrefixes(): string[];
   /** Reports that another window of the app may have changed a stored entry. Returns how to stop. */

@@ -3,6 +3,8 @@ import { linkTarget } from "@core/text/link";
 import type { DeviceService } from "./deviceService.types";
 
 const DEFAULT_FONT_PX = 16;
+/** The navigator gives each of its history entries a state, which a new link does not have. */
+const stateAtLaunch: unknown = history.state;
 
 export const deviceService: DeviceService = {
   language: () => (/^ja\b/i.test(navigator.language) ? "ja" : "en"),
@@ -14,6 +16,7 @@ export const deviceService: DeviceService = {
     parseFloat(getComputedStyle(document.documentElement).fontSize) / DEFAULT_FONT_PX,
   hideSplash: () => {},
   wasOpenedByLink: () => location.pathname + location.search !== "/",
+  wasReopened: () => stateAtLaunch !== null,
   linkPrefixes: () => [],
   onStoredElsewhere(key, listener) {
     const listening = new AbortController();
