@@ -8,7 +8,14 @@ import { useToday } from "./useWallClock";
 export interface CalendarPlace {
   view?: string;
   date?: string;
+  /** A tap or a link asked for this very day, not only for its month. */
+  isAskedFor?: boolean;
 }
+
+const linkedPlace = (params: CalendarPlace = {}): CalendarPlace => ({
+  ...params,
+  isAskedFor: params.date !== undefined,
+});
 
 /**
  * The calendar's view and date. They are kept in the route, for links, but written there only
@@ -18,7 +25,7 @@ export function useCalendarPlace({
   route,
   navigation,
 }: ScreenProps<"Calendar">): [CalendarPlace, Dispatch<SetStateAction<CalendarPlace>>] {
-  const [place, setPlace] = useState<CalendarPlace>(route.params ?? {});
+  const [place, setPlace] = useState(linkedPlace(route.params));
   const [seenParams, setSeenParams] = useState(route.params);
   const today = useToday();
   const [seenToday, setSeenToday] = useState(today);
@@ -27,7 +34,7 @@ export function useCalendarPlace({
   if (route.params !== seenParams) {
     setSeenParams(route.params);
     // A link or a tapped alert has moved the calendar.
-    if (!isInRoute) setPlace(route.params ?? {});
+    if (!isInRoute) setPlace(linkedPlace(route.params));
   }
 
   if (today !== seenToday) {

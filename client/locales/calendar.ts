@@ -23,6 +23,11 @@ const en = {
   noneThisMonth: "None this month",
   expired: "The calendar has ended. Please update",
   expiredHint: "Tap to check for the city's new calendar.",
+  outdated: "These days may be out of date",
+  outdatedHint: {
+    notSaved: "The city's update could not be saved. Free some storage space, then tap here.",
+    rejected: "The city's update could not be used. Tap to check again.",
+  },
   cityClock: (when: string) => `Showing the city's day. It is ${when} there.`,
   sentence: (parts: string[]) => `${parts.join(", ")}.`,
 };
@@ -45,6 +50,11 @@ const ja: typeof en = {
   noneThisMonth: "この月の収集はありません",
   expired: "カレンダーの掲載期間が終わりました。更新してください",
   expiredHint: "タップすると新しいカレンダーを確認します。",
+  outdated: "収集日が最新でない可能性があります",
+  outdatedHint: {
+    notSaved: "市の更新を保存できませんでした。空き容量を増やしてからタップしてください。",
+    rejected: "市の更新を使用できませんでした。タップするともう一度確認します。",
+  },
   cityClock: (when) => `市の日付で表示しています。現地は${when}です。`,
   sentence: (parts) => `${parts.join("、")}。`,
 };

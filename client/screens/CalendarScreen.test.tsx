@@ -1,6 +1,6 @@
 import { screen, within } from "@testing-library/react-native";
 
-import { makeNotice, makePackage, TOMORROW } from "../../test-support/packages";
+import { makeNotice, makePackage, TOMORROW, weeklyRows } from "../../test-support/packages";
 import {
   launchApp,
   newProcess,
@@ -12,6 +12,7 @@ import {
   wait,
 } from "../test-support/launchApp";
 import { BASE_URL, phone, publish } from "../test-support/phone";
+import { fillDisk } from "../test-support/startStores";
 
 const HOUR = 3_600_000;
 const byId = (id) => screen.getByTestId(id);
@@ -151,6 +152,39 @@ test("at large text, Tomorrow comes first once today is over", async () => {
   expect(order()).toEqual(["today-card", "tomorrow-card"]);
   await resumeApp("2027-01-06T20:00:00+09:00");
   expect(order()).toEqual(["tomorrow-card", "today-card"]);
+});
+
+test("at large text, only a change to today or tomorrow stands above the first card", async () => {
+  phone.fontScale = 2;
+  const change = (id, date) =>
+    makeNotice(id, { category: "scheduleChange", affectedDates: [date] });
+  await setUpApp(
+    makePackage({ notices: [change("later", "2027-01-14"), change("soon", TOMORROW)] }),
+  );
+  const [first, second, third] = screen.getAllByTestId(/-(card|banner)$/);
+  expect(first).toHaveTextContent(/^Notice soon/);
+  expect(second).toHaveTextContent(/^Today/);
+  expect(third).toHaveTextContent(/^Notice later/);
+});
+
+test.each([
+  ["could not be saved", fillDisk],
+  ["could not be used", () => publish(makePackage({ version: 2, calendarTo: "2020-01-01" }))],
+])("Home says that its days may be old while an update %s", async (reason, fault) => {
+  const collectionDays = weeklyRows("north-1", { 3: ["burnable"] });
+  const update = makePackage({ version: 2, collectionDays });
+  await setUpApp();
+  publish(update);
+  fault();
+  await launchApp();
+  expect(screen.getByText(/may be out of date/)).toBeOnTheScreen();
+  expect(byId("today-card")).toHaveTextContent(/Cans/);
+
+  phone.beforeFileStep = () => {};
+  publish(update);
+  await tap(button(new RegExp(reason)));
+  expect(byId("today-card")).toHaveTextContent(/Burnable/);
+  expect(screen.queryByText(/may be out of date/)).toBeNull();
 });
 
 test("the banner says which days a change is about", async () => {

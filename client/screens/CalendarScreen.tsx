@@ -1,13 +1,13 @@
-import { useCallback, useRef, type ReactElement } from "react";
-import type { ScrollView } from "react-native";
+import { useCallback, useMemo, useRef, type ReactElement } from "react";
+import type { ScrollView, View } from "react-native";
 
 import { addDays, daysBetween, isDay, monthOf, type Day } from "@core/dates";
 
 import { CalendarTop } from "@/components/calendar/CalendarTop";
 import { PeriodView } from "@/components/calendar/PeriodView";
+import { scrollToCard } from "@/components/calendar/scrollToCard";
 import { TodayView } from "@/components/calendar/TodayView";
 import { ScrollScreen } from "@/components/ScrollScreen";
-import { afterPaint } from "@/hooks/afterPaint";
 import { useCalendarPlace } from "@/hooks/useCalendarPlace";
 import { useReducedMotion } from "@/hooks/useReducedMotion";
 import { useToday } from "@/hooks/useWallClock";
@@ -34,13 +34,15 @@ export function CalendarScreen(props: ScreenProps<"Calendar">): ReactElement {
   );
 
   const selectDay = useCallback(
-    (chosen: Day) => {
-      showDate(chosen);
-      // The day's card is the last thing on the screen, and on a small phone it is below the fold.
-      afterPaint(() => scroller.current?.scrollToEnd({ animated }));
-    },
-    [showDate, animated],
+    (chosen: Day) => setPlace({ view, date: chosen, isAskedFor: true }),
+    [setPlace, view],
   );
+
+  // Made anew for each place, so that a second tap on the same day scrolls again.
+  const revealDay = useMemo(() => {
+    if (!place.isAskedFor) return undefined;
+    return (card: View) => scroller.current && scrollToCard(scroller.current, card, animated);
+  }, [place, animated]);
 
   function showView(chosen: CalendarView): void {
     // Week and Month keep each other's place. Passing through Today returns both to now.
@@ -53,7 +55,13 @@ export function CalendarScreen(props: ScreenProps<"Calendar">): ReactElement {
       {view === "today" ? (
         <TodayView />
       ) : (
-        <PeriodView unit={view} date={date} onDate={showDate} onSelect={selectDay} />
+        <PeriodView
+          unit={view}
+          date={date}
+          onDate={showDate}
+          onSelect={selectDay}
+          revealDay={revealDay}
+        />
       )}
     </ScrollScreen>
   );

@@ -3,7 +3,7 @@ import { areaContentOf, cityContentOf } from "../content/areaContent";
 import { finish } from "../work";
 import { bannerNotices } from "./bannerNotices";
 import { calendarDay } from "./calendarDay";
-import { nextCollection } from "./collections";
+import { firstCollectionFrom, nextCollection } from "./collections";
 import { adjacentPeriod, publishedMonths } from "./periods";
 import { printPages } from "./printPages";
 import { shortNames } from "./shortNames";
@@ -46,6 +46,14 @@ test("an area's own deadline replaces the type's, and a type on request has no d
   });
 });
 
+test("a date that needs a booking is its own type's next collection, and not the area's", () => {
+  const booked = contentOf({
+    collectionDays: weeklyRows("north-1", { 4: ["bulky"], 5: ["bulky", "cans"] }),
+  });
+  expect(firstCollectionFrom(booked, TODAY)).toBe("2027-01-08");
+  expect(firstCollectionFrom(booked, TODAY, [bulky])).toBe("2027-01-07");
+});
+
 test.each([
   ["month", "2026-12-15", -1, null],
   ["month", "2026-12-15", 1, "2027-01-01"],
@@ -67,10 +75,10 @@ test("Home's banner holds imminent changes, read or not, then unread ones", () =
     change("tomorrow", ["2027-01-07"]),
     makeNotice("general"),
   ];
-  expect(bannerNotices(notices, new Set(["past", "tomorrow"]), TODAY).map(({ id }) => id)).toEqual([
-    "tomorrow",
-    "unread",
-  ]);
+  expect(bannerNotices(notices, new Set(["past", "tomorrow"]), TODAY)).toMatchObject({
+    imminent: [{ id: "tomorrow" }],
+    unread: [{ id: "unread" }],
+  });
 });
 
 test("short names never make two types look alike", () => {
@@ -90,9 +98,20 @@ test("short names never make two types look alike", () => {
   ]);
 });
 
+const words = { unpublished: "", noCollection: "", byBooking: "", by: (time) => `by ${time}` };
+
+test("a printed day names its schedule change, whatever note it has", () => {
+  const changed = contentOf({
+    dayNotes: [{ date: TODAY, text: "Crow nets replaced" }],
+    notices: [makeNotice("snow", { category: "scheduleChange", affectedDates: [TODAY] })],
+  });
+  expect(printPages(changed, ["2027-01"], "en", words)).toContain(
+    "<small>Crow nets replaced</small><small>※ Notice snow</small>",
+  );
+});
+
 test("printed pages hold every month, and the city's text stays text", () => {
   const wasteTypes = [makeType("burnable", "<script>alert(1)</script>, a;\nb"), cans];
-  const words = { unpublished: "", noCollection: "", byBooking: "", by: (time) => `by ${time}` };
   const html = printPages(
     contentOf({ wasteTypes, city: { name: "</title><b>" } }),
     publishedMonths(content),

@@ -57,10 +57,10 @@ export const test = base.extend({
         await page.getByRole("button", { name: /^(Later|あとで)$/ }).click();
         await expect(page.getByTestId("today-card")).toBeVisible();
       },
-      /** Doubles the browser's text size, from the next page load. */
-      useLargeText: async () =>
+      /** Scales the browser's text, from the next page load. */
+      useLargeText: async (scale = 2) =>
         (await page.context().newCDPSession(page)).send("Page.setFontSizes", {
-          fontSizes: { standard: 32 },
+          fontSizes: { standard: 16 * scale },
         }),
       async expectAccessible() {
         await page.clock.runFor(300); // Until fades end.

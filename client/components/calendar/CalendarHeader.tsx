@@ -38,7 +38,12 @@ export const CalendarHeader = memo(function CalendarHeader({
         <AppText variant="note" color="secondary">
           {[...new Set([!largeText && city?.name, area?.districtName])].filter(Boolean).join(" ")}
         </AppText>
-        <AppText variant={largeText ? "section" : "title"} heading={1}>
+        {/* Some names list block numbers, and at large text would push the day off the screen. */}
+        <AppText
+          variant={largeText ? "label" : "title"}
+          heading={1}
+          numberOfLines={largeText ? 2 : undefined}
+        >
           {area?.name}
         </AppText>
       </Box>

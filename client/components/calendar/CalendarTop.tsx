@@ -2,6 +2,7 @@ import type { ReactElement } from "react";
 
 import type { Month } from "@core/dates";
 
+import { useLargeText } from "@/hooks/useLargeText";
 import { useText } from "@/hooks/useText";
 import { calendarText } from "@/locales/calendar";
 import { CALENDAR_VIEWS, type CalendarView } from "@/navigation/routes";
@@ -9,6 +10,7 @@ import { CALENDAR_VIEWS, type CalendarView } from "@/navigation/routes";
 import { SegmentedControl } from "../SegmentedControl";
 import { CalendarBanners } from "./CalendarBanners";
 import { CalendarHeader } from "./CalendarHeader";
+import { ChangeBanner } from "./ChangeBanner";
 
 interface CalendarTopProps {
   view: CalendarView;
@@ -20,6 +22,7 @@ interface CalendarTopProps {
 /** What stands above each of the three views. */
 export function CalendarTop({ view, month, onView }: CalendarTopProps): ReactElement {
   const text = useText(calendarText);
+  const largeText = useLargeText();
   return (
     <>
       <CalendarHeader month={month} />
@@ -34,6 +37,7 @@ export function CalendarTop({ view, month, onView }: CalendarTopProps): ReactEle
         onChange={onView}
       />
       <CalendarBanners />
+      <ChangeBanner only={largeText && view === "today" ? "imminent" : undefined} />
     </>
   );
 }

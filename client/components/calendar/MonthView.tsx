@@ -21,16 +21,17 @@ import { Chip } from "../Chip";
 import { Box } from "../elements";
 import { TypeRow } from "../TypeRow";
 import { arrowKeys } from "./arrowKeys";
-import { DayCard } from "./DayCard";
 import { dayColor } from "./dayColor";
 import { MonthCell } from "./MonthCell";
+import { SelectedDay, type SelectedDayProps } from "./SelectedDay";
 
 interface MonthViewProps {
   selected: Day;
   onSelect: (date: Day) => void;
+  revealDay: SelectedDayProps["reveal"];
 }
 
-export function MonthView({ selected, onSelect }: MonthViewProps): ReactElement {
+export function MonthView({ selected, onSelect, revealDay }: MonthViewProps): ReactElement {
   const language = useLanguage();
   const content = useContent();
   const today = useToday();
@@ -72,7 +73,7 @@ export function MonthView({ selected, onSelect }: MonthViewProps): ReactElement 
       </Card>
       {cardDate && <Legend types={types} pickedId={pickedId} onPick={setPickedId} />}
       {picked && <PickedType type={picked} dates={weeks.flat().filter((date) => date !== null)} />}
-      {cardDate && <DayCard testID="selected-day" date={cardDate} />}
+      {cardDate && <SelectedDay date={cardDate} reveal={revealDay} />}
     </>
   );
 }

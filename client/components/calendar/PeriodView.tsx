@@ -6,7 +6,7 @@ import { adjacentPeriod, periodStart, weekFrom, type PeriodUnit } from "@core/ca
 import { addDays, eachDay, lastDayOf, monthOf, type Day } from "@core/dates";
 
 import { useContent } from "@/hooks/useContent";
-import { useLargeText } from "@/hooks/useLargeText";
+import { useLargeText, useMonthGridFits } from "@/hooks/useLargeText";
 import { useSwipe } from "@/hooks/useSwipe";
 import { useLanguage, useText } from "@/hooks/useText";
 import { useToday } from "@/hooks/useWallClock";
@@ -16,9 +16,9 @@ import { AppText } from "../AppText";
 import { Chip } from "../Chip";
 import { Box } from "../elements";
 import { IconButton } from "../IconButton";
-import { DayCard } from "./DayCard";
 import { DayList } from "./DayList";
 import { MonthView } from "./MonthView";
+import { SelectedDay, type SelectedDayProps } from "./SelectedDay";
 
 interface PeriodViewProps {
   unit: PeriodUnit;
@@ -27,6 +27,8 @@ interface PeriodViewProps {
   onDate: (date: Day | undefined) => void;
   /** A day of the month grid was tapped. */
   onSelect: (date: Day) => void;
+  /** Set when a tap or a link asked for the date itself. */
+  revealDay: SelectedDayProps["reveal"];
 }
 
 // Browsers would otherwise take a sideways drag as scrolling or as selecting text.
@@ -40,12 +42,14 @@ export const PeriodView = memo(function PeriodView({
   date,
   onDate,
   onSelect,
+  revealDay,
 }: PeriodViewProps): ReactElement {
   const text = useText(calendarText);
   const language = useLanguage();
   const content = useContent();
   const today = useToday();
   const largeText = useLargeText();
+  const gridFits = useMonthGridFits();
 
   const start = periodStart(unit, date);
   const current = periodStart(unit, today);
@@ -97,11 +101,13 @@ export const PeriodView = memo(function PeriodView({
         />
       </Box>
       {unit === "week" && <DayList dates={weekFrom(start)} />}
-      {unit === "month" && !largeText && <MonthView selected={date} onSelect={onSelect} />}
-      {unit === "month" && largeText && (
+      {unit === "month" && gridFits && (
+        <MonthView selected={date} onSelect={onSelect} revealDay={revealDay} />
+      )}
+      {unit === "month" && !gridFits && (
         <>
           {/* The day that a link asked for could be many screens down the list. */}
-          {date !== start && <DayCard testID="selected-day" date={date} />}
+          {date !== start && <SelectedDay date={date} reveal={revealDay} />}
           <DayList dates={eachDay(start, lastDayOf(monthOf(start)))} />
         </>
       )}

@@ -9,6 +9,7 @@ import { useText } from "@/hooks/useText";
 import { useWallClock } from "@/hooks/useWallClock";
 import { calendarText } from "@/locales/calendar";
 
+import { ChangeBanner } from "./ChangeBanner";
 import { DayCard } from "./DayCard";
 
 export const TodayAndTomorrow = memo(function TodayAndTomorrow(): ReactElement[] {
@@ -19,8 +20,11 @@ export const TodayAndTomorrow = memo(function TodayAndTomorrow(): ReactElement[]
   const cards = [
     { testID: "today-card", name: text.today, date: now.day, hero: !todayIsOver },
     { testID: "tomorrow-card", name: text.tomorrow, date: addDays(now.day, 1), hero: todayIsOver },
-  ];
-  // At large text one card fills the screen, so it must be the one that matters.
-  if (largeText && todayIsOver) cards.reverse();
-  return cards.map((card) => <DayCard key={card.testID} {...card} />);
+  ].map((card) => <DayCard key={card.testID} {...card} />);
+  if (!largeText) return cards;
+
+  // At large text one card fills the screen, so the one that matters goes before the rest.
+  if (todayIsOver) cards.reverse();
+  cards.splice(1, 0, <ChangeBanner key="changes" only="unread" />);
+  return cards;
 });
