@@ -1,5 +1,5 @@
 import { makePackage } from "../test-support/packages";
-import { expect, test } from "./test-support/app";
+import { expect, samplePackage, test } from "./test-support/app";
 
 test("Tab visits every row of a long list in order, and back", async ({ app, page }) => {
   const content = makePackage();
@@ -22,5 +22,25 @@ test("Tab visits every row of a long list in order, and back", async ({ app, pag
       await page.keyboard.press(key);
       await expect(page.getByTestId(`area-${id}`)).toBeFocused();
     }
+  }
+});
+
+test("a jump leaves no row behind for Tab to stop on", async ({ app, page }) => {
+  await app.setUp(samplePackage(), "chuo-honcho");
+  await page.getByTestId("tab-dictionary").click();
+  const gaps = () =>
+    page
+      .locator("[data-row]")
+      .evaluateAll((rows) =>
+        rows
+          .map((row) => Number(row.dataset.row))
+          .filter((row, at, all) => at > 0 && row !== all[at - 1] + 1),
+      );
+  for (const letter of ["S", "C", "P", "F", "T"]) {
+    await page.mouse.move(200, 500);
+    await page.mouse.wheel(0, 1500);
+    await page.getByRole("button", { name: `Jump to ${letter}` }).click();
+    await expect(page.getByRole("heading", { name: letter, exact: true })).toBeInViewport();
+    await expect.poll(gaps).toEqual([]);
   }
 });

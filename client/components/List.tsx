@@ -15,6 +15,8 @@ interface ListProps<Row> extends FlashListProps<Row> {
 const UNPINNED = { disabled: true };
 /** FlashList's default on phones. In a browser it is twice this, which slows every new list. */
 const DRAW_DISTANCE = 250;
+/** Tab would stop on a spare row from far away, and scroll the list back to it. */
+const SPARE_ROWS = Platform.select({ web: 0 });
 const BOTTOM_PADDING = 24;
 
 /** A long list in the centred column. Change its `key` with the query to start again at the top. */
@@ -28,6 +30,7 @@ export function List<Row>(props: ListProps<Row>): ReactElement {
         onCommitLayoutEffect={() => putRowsInOrder(frame.current)}
         contentContainerStyle={{ paddingHorizontal: GUTTER, paddingBottom }}
         drawDistance={DRAW_DISTANCE}
+        maxItemsInRecyclePool={SPARE_ROWS}
         automaticallyAdjustKeyboardInsets
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
