@@ -177,6 +177,8 @@ test.each([
   publish(update);
   fault();
   await launchApp();
+  phone.served["version.json"] = "<h1>Sign in to Wi-Fi</h1>";
+  await tap(button(new RegExp(reason)));
   expect(screen.getByText(/may be out of date/)).toBeOnTheScreen();
   expect(byId("today-card")).toHaveTextContent(/Cans/);
 

@@ -10,12 +10,15 @@ interface RefreshState {
   activity: "idle" | "checking" | "downloading";
   /** How the latest refresh ended; `null` before the first has. */
   outcome: UpdateOutcome | null;
+  /** Why the newest package is not in use. A check that fails another way leaves this as it is. */
+  behind: "notSaved" | "rejected" | null;
   connected: boolean;
 }
 
 export const useRefreshStore = create<RefreshState>(() => ({
   activity: "idle",
   outcome: null,
+  behind: null,
   connected: true,
 }));
 
@@ -47,6 +50,9 @@ async function refresh(): Promise<UpdateOutcome> {
     useRefreshStore.setState({ activity: "downloading" }),
   );
   await loadContent();
-  useRefreshStore.setState({ activity: "idle", outcome });
+  let { behind } = useRefreshStore.getState();
+  if (outcome.kind === "notSaved" || outcome.kind === "rejected") behind = outcome.kind;
+  if (hasSucceeded(outcome)) behind = null;
+  useRefreshStore.setState({ activity: "idle", outcome, behind });
   return outcome;
 }

@@ -21,15 +21,14 @@ export const CalendarBanners = memo(function CalendarBanners(): ReactElement {
   const now = useWallClock();
   const travelling = useIsTravelling();
   const { onRefresh } = usePullToRefresh();
-  const update = useRefreshStore(({ activity, outcome }) =>
-    activity === "downloading" ? activity : outcome?.kind,
-  );
+  const isDownloading = useRefreshStore((state) => state.activity === "downloading");
+  const behind = useRefreshStore((state) => state.behind);
 
   return (
     <>
-      {update === "downloading" && <Banner tone="info" icon="download-cloud" text={downloading} />}
-      {(update === "notSaved" || update === "rejected") && (
-        <Banner text={text.outdated} detail={text.outdatedHint[update]} onPress={onRefresh} />
+      {isDownloading && <Banner tone="info" icon="download-cloud" text={downloading} />}
+      {behind && !isDownloading && (
+        <Banner text={text.outdated} detail={text.outdatedHint[behind]} onPress={onRefresh} />
       )}
       {now.day > content.calendarTo && (
         <Banner
