@@ -12,9 +12,10 @@ export interface CalendarPlace {
   isAskedFor?: boolean;
 }
 
+/** Notices and alerts link to a date alone. The calendar writes its own dates with their view. */
 const linkedPlace = (params: CalendarPlace = {}): CalendarPlace => ({
   ...params,
-  isAskedFor: params.date !== undefined,
+  isAskedFor: params.date !== undefined && params.view === undefined,
 });
 
 /**
@@ -25,7 +26,8 @@ export function useCalendarPlace({
   route,
   navigation,
 }: ScreenProps<"Calendar">): [CalendarPlace, Dispatch<SetStateAction<CalendarPlace>>] {
-  const [place, setPlace] = useState(linkedPlace(route.params));
+  const linked = linkedPlace(route.params);
+  const [place, setPlace] = useState(linked);
   const [seenParams, setSeenParams] = useState(route.params);
   const today = useToday();
   const [seenToday, setSeenToday] = useState(today);
@@ -34,7 +36,7 @@ export function useCalendarPlace({
   if (route.params !== seenParams) {
     setSeenParams(route.params);
     // A link or a tapped alert has moved the calendar.
-    if (!isInRoute) setPlace(linkedPlace(route.params));
+    if (!isInRoute || linked.isAskedFor) setPlace(linked);
   }
 
   if (today !== seenToday) {

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useRef, type ReactElement } from "react";
+import { useCallback, useEffect, useMemo, useRef, type ReactElement } from "react";
 import type { ScrollView, View } from "react-native";
 
 import { addDays, daysBetween, isDay, monthOf, type Day } from "@core/dates";
@@ -44,13 +44,19 @@ export function CalendarScreen(props: ScreenProps<"Calendar">): ReactElement {
     return (card: View) => scroller.current && scrollToCard(scroller.current, card, animated);
   }, [place, animated]);
 
+  useEffect(() => {
+    // Left where an earlier link scrolled it, Home could open on tomorrow's card.
+    if (view === "today" && place.isAskedFor) scroller.current?.scrollTo({ y: 0, animated: false });
+  }, [view, place]);
+
   function showView(chosen: CalendarView): void {
     // Week and Month keep each other's place. Passing through Today returns both to now.
     setPlace({ view: chosen, date: view === "today" ? undefined : place.date });
   }
 
   return (
-    <ScrollScreen ref={scroller} refreshable>
+    // Each day starts from the top, also when it begins while another tab is open.
+    <ScrollScreen key={today} ref={scroller} refreshable>
       <CalendarTop view={view} month={monthOf(view === "today" ? today : date)} onView={showView} />
       {view === "today" ? (
         <TodayView />

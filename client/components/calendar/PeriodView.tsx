@@ -107,7 +107,7 @@ export const PeriodView = memo(function PeriodView({
       {unit === "month" && !gridFits && (
         <>
           {/* The day that a link asked for could be many screens down the list. */}
-          {date !== start && <SelectedDay date={date} reveal={revealDay} />}
+          {(date !== start || revealDay) && <SelectedDay date={date} reveal={revealDay} />}
           <DayList dates={eachDay(start, lastDayOf(monthOf(start)))} />
         </>
       )}

@@ -18,7 +18,7 @@ export function SelectedDay({ date, reveal }: SelectedDayProps): ReactElement {
   const card = useRef<View>(null);
   useEffect(() => reveal && afterPaint(() => card.current && reveal(card.current)), [reveal, date]);
   return (
-    <View ref={card} collapsable={false}>
+    <View ref={card} collapsable={false} tabIndex={-1}>
       <DayCard testID="selected-day" date={date} />
     </View>
   );
