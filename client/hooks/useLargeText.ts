@@ -14,7 +14,7 @@ export function useLargeText(): boolean {
 /** Whether the month can be a grid at this text size. Otherwise it is a list. */
 export function useMonthGridFits(): boolean {
   const { width } = useWindowDimensions();
-  return useDeviceStore(
-    ({ textScale }) => textScale < LARGE_TEXT_SCALE && GRID_WIDTH * textScale <= width,
-  );
+  const largeText = useLargeText();
+  const textScale = useDeviceStore((state) => state.textScale);
+  return !largeText && GRID_WIDTH * textScale <= width;
 }
