@@ -1,6 +1,7 @@
-import { makePackage, makeType, weeklyRows } from "../test-support/packages";
+import { makePackage, weeklyRows } from "../test-support/packages";
 import { hasRealData, readRealData } from "../test-support/realData";
 import { expect, samplePackage, test } from "./test-support/app";
+import { ALL_ON_WEDNESDAY, crowdedPackage } from "./test-support/crowdedPackage";
 
 const VIEWS = ["today", "week", "month"];
 const NO_CONTENT = "Content not downloaded yet. Connect to the internet and retry";
@@ -198,15 +199,16 @@ for (const [locale, largeText] of [
     test.use({ locale, viewport: { width: 320, height: 640 } });
 
     test("twelve long-named types in one day can all be read", async ({ app, page }) => {
-      const wasteTypes = Array.from({ length: 12 }, (_, at) =>
-        makeType(`t${at}`, `プラスチック製容器包装 Packaging ${at + 10}`),
+      const content = crowdedPackage(
+        (at) => `プラスチック製容器包装 Packaging ${at + 10}`,
+        ALL_ON_WEDNESDAY,
       );
-      const collectionDays = weeklyRows("north-1", { 3: wasteTypes.map(({ id }) => id) });
       if (largeText) await app.useLargeText();
-      await app.setUp(makePackage({ wasteTypes, collectionDays, items: [] }));
+      await app.setUp(content);
       for (const view of VIEWS) {
         await page.getByTestId(`view-${view}`).click();
-        for (const { name } of wasteTypes) await expect(page.getByRole("main")).toContainText(name);
+        for (const { name } of content.wasteTypes)
+          await expect(page.getByRole("main")).toContainText(name);
         await app.expectNothingCutOff();
       }
     });

@@ -1,16 +1,10 @@
-import { makePackage, makeType, weeklyRows } from "../test-support/packages";
 import { expect, samplePackage, test } from "./test-support/app";
+import { ALL_ON_WEDNESDAY, crowdedPackage } from "./test-support/crowdedPackage";
 
 /** May 2027 has six weeks. */
 const RANGE = { calendarFrom: "2027-01-01", calendarTo: "2027-05-31" };
 
-function crowded(name, perWeekday) {
-  const wasteTypes = Array.from({ length: 12 }, (_, at) => makeType(`t${at}`, `${name}${at}`));
-  const ids = wasteTypes.map(({ id }) => id);
-  const week = perWeekday.map((count) => count > 0 && ids.slice(-count));
-  const collectionDays = weeklyRows("north-1", week, RANGE.calendarFrom, RANGE.calendarTo);
-  return makePackage({ ...RANGE, wasteTypes, collectionDays, items: [] });
-}
+const crowded = (name, perWeekday) => crowdedPackage((at) => `${name}${at}`, perWeekday, RANGE);
 
 for (const [title, locale, content] of [
   ["the sample", "ja-JP", samplePackage],
@@ -21,7 +15,7 @@ for (const [title, locale, content] of [
     "en-US",
     () => crowded("Plastic containers and packaging ", [2, 3, 0, 0, 0, 0, 0]),
   ],
-  ["twelve types a day", "ja-JP", () => crowded("燃やさないごみ", [0, 0, 0, 12, 0, 0, 0])],
+  ["twelve types a day", "ja-JP", () => crowded("燃やさないごみ", ALL_ON_WEDNESDAY)],
 ]) {
   test.describe(title, () => {
     test.use({ locale });
