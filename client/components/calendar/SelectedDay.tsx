@@ -1,8 +1,9 @@
 import { useEffect, useRef, type ReactElement } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
 import type { Day } from "@core/dates";
 
+import { RADIUS } from "@/constants/layout";
 import { afterPaint } from "@/hooks/afterPaint";
 
 import { DayCard } from "./DayCard";
@@ -18,8 +19,12 @@ export function SelectedDay({ date, reveal }: SelectedDayProps): ReactElement {
   const card = useRef<View>(null);
   useEffect(() => reveal && afterPaint(() => card.current && reveal(card.current)), [reveal, date]);
   return (
-    <View ref={card} collapsable={false} tabIndex={-1}>
+    <View ref={card} collapsable={false} tabIndex={-1} style={styles.focusRing}>
       <DayCard testID="selected-day" date={date} />
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  focusRing: { borderRadius: RADIUS.card },
+});
